@@ -1,0 +1,8 @@
+import type {ScreenList} from './screenList';
+
+export type TransferParams = {
+  ImportExport: undefined;
+  Import: undefined;
+};
+
+export const transferScreens: ScreenList<TransferParams> = {};

@@ -1,0 +1,22 @@
+import {createContext, useContext, type ReactElement, type ReactNode} from 'react';
+import {useColorScheme} from 'react-native';
+import {darkTheme, lightTheme, type Theme} from './themes';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+const ThemeContext = createContext<Theme>(lightTheme);
+
+interface ThemeProviderProps {
+  appearance: Appearance;
+  children: ReactNode;
+}
+
+export function ThemeProvider({appearance, children}: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
