@@ -14,7 +14,7 @@ const lightColors = {
   onPrimarySecondary: '#E0E7FF',
   destructive: '#BE123C',
   accent: '#4F46E5',
-  ok: '#047857',
+  ok: '#047555',
   low: '#A14A08',
   out: '#BE123C',
   neutral: '#52617A',
