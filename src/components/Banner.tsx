@@ -39,6 +39,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const tint = getTint(colors[tone]);
   return (
     <View
       style={[styles.banner, isStrip && styles.strip, {backgroundColor: getTint(colors[tone])}]}>
@@ -77,6 +78,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.button,
+    overflow: 'hidden',
   },
   strip: {paddingVertical: spacing.sm, paddingHorizontal: spacing.lg, borderRadius: 0},
   body: {flex: 1},

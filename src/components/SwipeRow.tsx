@@ -74,7 +74,8 @@ export function SwipeRow({
         onAccessibilityAction={({nativeEvent}) =>
           actions.find(({label}) => label === nativeEvent.actionName)?.onPress()
         }
-        onPress={() => (isRevealed ? swipeable.current?.close() : onPress())}>
+        // A tap on a revealed row only closes it, which `Swipeable` does.
+        onPress={isRevealed ? undefined : () => onPress()}>
         {children}
       </Touchable>
     </Swipeable>
