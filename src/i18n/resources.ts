@@ -5,6 +5,7 @@ import {common} from './en/common';
 import {dashboard} from './en/dashboard';
 import {insights} from './en/insights';
 import {plan} from './en/plan';
+import {platform} from './en/platform';
 import {printer} from './en/printer';
 import {printerSetup} from './en/printerSetup';
 import {reorder} from './en/reorder';
@@ -25,6 +26,7 @@ export const resources = {
     dashboard,
     insights,
     plan,
+    platform,
     printer,
     printerSetup,
     reorder,
