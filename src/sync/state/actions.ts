@@ -1,0 +1,14 @@
+// Actions that several slices handle.
+import {createAction} from '@reduxjs/toolkit';
+import type {SyncResponse} from '../../services/api/types';
+
+export interface Pull {
+  response: SyncResponse;
+  /** The device clock's estimate, in epoch milliseconds, of the instant `response.server_time`. */
+  deviceTime: number;
+}
+
+export const changesPulled = createAction<Pull>('sync/changesPulled');
+
+/** Resets every slice that holds data of a workspace. */
+export const cacheCleared = createAction('sync/cacheCleared');
