@@ -1,0 +1,22 @@
+CREATE TABLE printers (
+  workspace_id BINARY(16) NOT NULL,
+  id BINARY(16) NOT NULL,
+  name VARCHAR(60) NOT NULL,
+  location VARCHAR(120),
+  brand VARCHAR(120),
+  model VARCHAR(120),
+  auto_read BOOLEAN NOT NULL,
+  ip_address VARCHAR(15),
+  snmp_community VARCHAR(120),
+  device_id VARCHAR(120),
+  read_protocol VARCHAR(16),
+  last_read_at DATETIME(3),
+  last_read_error VARCHAR(16),
+  created_at DATETIME(3) NOT NULL,
+  updated_at DATETIME(3) NOT NULL,
+  field_timestamps VARCHAR(512) NOT NULL,
+  revision BIGINT NOT NULL,
+  PRIMARY KEY (workspace_id, id),
+  KEY by_revision (workspace_id, revision),
+  FOREIGN KEY (workspace_id) REFERENCES workspaces (id) ON DELETE CASCADE
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

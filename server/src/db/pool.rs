@@ -1,0 +1,122 @@
+use std::time::{Duration, Instant};
+
+use diesel::{
+    connection::SimpleConnection,
+    prelude::*,
+    r2d2::{self, ConnectionManager, ManageConnection, Pool, R2D2Connection},
+};
+use secrecy::ExposeSecret;
+
+use crate::{
+    config::DatabaseConfig,
+    error::{ApiError, ApiResult},
+};
+
+const CHECKOUT_TIMEOUT: Duration = Duration::from_secs(2);
+/// Diesel sets no read timeout, so this bounds a request to a database that stops answering.
+const OPERATION_TIMEOUT: Duration = Duration::from_secs(15);
+/// A connection that was used more recently than this is handed out without a ping.
+const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
+
+/// READ COMMITTED lets a write see every row committed before it got the workspace lock, and takes no gap locks.
+const SESSION_SETTINGS: &str = "SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED; \
+    SET SESSION sql_mode = 'TRADITIONAL', innodb_lock_wait_timeout = 15";
+
+struct TrackedConnection {
+    connection: MysqlConnection,
+    last_used_at: Instant,
+    is_lost: bool,
+}
+
+struct TrackingManager(ConnectionManager<MysqlConnection>);
+
+impl ManageConnection for TrackingManager {
+    type Connection = TrackedConnection;
+    type Error = r2d2::Error;
+
+    fn connect(&self) -> Result<TrackedConnection, r2d2::Error> {
+        let mut connection = self.0.connect()?;
+        connection
+            .batch_execute(SESSION_SETTINGS)
+            .map_err(r2d2::Error::QueryError)?;
+        Ok(TrackedConnection {
+            connection,
+            last_used_at: Instant::now(),
+            is_lost: false,
+        })
+    }
+
+    fn is_valid(&self, tracked: &mut TrackedConnection) -> Result<(), r2d2::Error> {
+        if tracked.last_used_at.elapsed() < PING_AFTER_IDLE {
+            return Ok(());
+        }
+        self.0.is_valid(&mut tracked.connection)
+    }
+
+    fn has_broken(&self, tracked: &mut TrackedConnection) -> bool {
+        tracked.is_lost || self.0.has_broken(&mut tracked.connection)
+    }
+}
+
+/// The connection pool. Clones share it.
+#[derive(Clone)]
+pub struct Database {
+    pool: Pool<TrackingManager>,
+}
+
+impl Database {
+    pub fn new(config: &DatabaseConfig) -> Self {
+        let manager = TrackingManager(ConnectionManager::new(config.url.expose_secret()));
+        let pool = Pool::builder()
+            .max_size(config.pool_size.get())
+            .min_idle(Some(0))
+            .connection_timeout(CHECKOUT_TIMEOUT)
+            .build_unchecked(manager);
+        Self { pool }
+    }
+
+    /// Runs `operation` on a blocking thread. An unreachable or unresponsive database gives a 503.
+    ///
+    /// `operation` runs to its end even when the caller times out or its client disconnects.
+    pub async fn run<T: Send + 'static>(
+        &self,
+        operation: impl FnOnce(&mut MysqlConnection) -> ApiResult<T> + Send + 'static,
+    ) -> ApiResult<T> {
+        let database = self.clone();
+        let span = tracing::Span::current();
+        let queued_at = Instant::now();
+        let task = tokio::task::spawn_blocking(move || {
+            span.in_scope(|| database.run_blocking(queued_at, operation))
+        });
+        tokio::time::timeout(OPERATION_TIMEOUT, task)
+            .await
+            .map_err(|_| {
+                ApiError::Unavailable(format!("database operation exceeded {OPERATION_TIMEOUT:?}"))
+            })?
+            .map_err(|error| ApiError::Internal(format!("database task failed: {error}")))?
+    }
+
+    fn run_blocking<T>(
+        &self,
+        queued_at: Instant,
+        operation: impl FnOnce(&mut MysqlConnection) -> ApiResult<T>,
+    ) -> ApiResult<T> {
+        // Time spent waiting for a thread counts, so that a backlog drains quickly during an outage.
+        let mut tracked = self
+            .pool
+            .get_timeout(CHECKOUT_TIMEOUT.saturating_sub(queued_at.elapsed()))
+            .map_err(|error| ApiError::Unavailable(format!("no database connection: {error}")))?;
+        let result = operation(&mut tracked.connection);
+        tracked.last_used_at = Instant::now();
+        match result {
+            // Diesel has no error kind for a lost MySQL connection; a failed ping identifies one.
+            Err(error @ ApiError::Query(_)) if tracked.connection.ping().is_err() => {
+                tracked.is_lost = true;
+                Err(ApiError::Unavailable(format!(
+                    "database connection lost: {error}"
+                )))
+            }
+            result => result,
+        }
+    }
+}

@@ -1,0 +1,91 @@
+//! Outgoing mail over SMTP.
+
+use std::time::Duration;
+
+use lettre::{
+    AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
+    message::{Mailbox, header::ContentType},
+    transport::smtp,
+};
+use secrecy::ExposeSecret;
+
+use crate::{config::Config, error::StartupError, values::Email};
+
+const SEND_TIMEOUT: Duration = Duration::from_secs(10);
+/// SMTP replies that refuse the mailbox: unavailable, not local, name not allowed.
+const RECIPIENT_REJECTION_CODES: [u16; 3] = [550, 551, 553];
+
+/// A plain-text message.
+pub struct Mail {
+    pub recipient: Email,
+    pub subject: String,
+    pub body: String,
+}
+
+/// No variant holds the text of an SMTP reply, which can quote the recipient's address.
+#[derive(Debug, thiserror::Error)]
+pub enum MailError {
+    /// A retry cannot succeed.
+    #[error("the recipient was refused: {0}")]
+    RecipientRefused(String),
+    #[error("the SMTP server is unavailable: {0}")]
+    Unavailable(String),
+}
+
+impl From<smtp::Error> for MailError {
+    fn from(error: smtp::Error) -> Self {
+        match error.status().map(u16::from) {
+            Some(code) if RECIPIENT_REJECTION_CODES.contains(&code) => {
+                Self::RecipientRefused(format!("reply code {code}"))
+            }
+            Some(code) => Self::Unavailable(format!("reply code {code}")),
+            None => Self::Unavailable(error.to_string()),
+        }
+    }
+}
+
+pub struct Mailer {
+    transport: AsyncSmtpTransport<Tokio1Executor>,
+    sender: Mailbox,
+}
+
+impl Mailer {
+    pub fn new(config: &Config) -> Result<Self, StartupError> {
+        let transport =
+            AsyncSmtpTransport::<Tokio1Executor>::from_url(config.smtp_url.expose_secret())
+                .map_err(|error| {
+                    StartupError::for_variable("SMTP_URL", format!("is invalid: {error}"))
+                })?
+                .build();
+        Ok(Self {
+            transport,
+            sender: config.mail_from.clone(),
+        })
+    }
+
+    pub async fn send_mail(&self, mail: Mail) -> Result<(), MailError> {
+        let address =
+            mail.recipient.as_str().parse().map_err(|error| {
+                MailError::RecipientRefused(format!("invalid address: {error}"))
+            })?;
+        let message = Message::builder()
+            .from(self.sender.clone())
+            .to(Mailbox::new(None, address))
+            .subject(mail.subject)
+            .message_id(None)
+            .header(ContentType::TEXT_PLAIN)
+            .body(mail.body)
+            .map_err(|error| MailError::RecipientRefused(format!("invalid message: {error}")))?;
+        match tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message)).await {
+            Ok(Ok(_response)) => Ok(()),
+            // lettre refuses a non-ASCII address itself when the server lacks SMTPUTF8.
+            Ok(Err(error)) if error.is_client() && !mail.recipient.as_str().is_ascii() => {
+                Err(MailError::RecipientRefused(error.to_string()))
+            }
+            Ok(Err(error)) => Err(error.into()),
+            Err(_elapsed) => Err(MailError::Unavailable(format!(
+                "no reply within {SEND_TIMEOUT:?}"
+            ))),
+        }
+    }
+}

@@ -1,0 +1,44 @@
+use std::process::ExitCode;
+
+use clap::{Parser, Subcommand};
+use tonerly_server::{
+    config::{Config, read_environment_variable},
+    error::StartupError,
+    http::{openapi::render_document, request_log::init_logging},
+    server::{report_exit, serve},
+    state::AppState,
+};
+
+/// The API server of Tonerly. It is configured through environment variables.
+#[derive(Parser)]
+#[command(version)]
+struct Arguments {
+    #[command(subcommand)]
+    command: Option<Command>,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Migrate the database and serve the API (the default)
+    Serve,
+    /// Print the OpenAPI document
+    Openapi,
+}
+
+async fn run_command(command: Command) -> Result<(), StartupError> {
+    match command {
+        Command::Serve => {
+            init_logging("info,actix_server=warn");
+            serve(AppState::new(Config::load(&read_environment_variable)?)?).await
+        }
+        Command::Openapi => {
+            print!("{}", render_document());
+            Ok(())
+        }
+    }
+}
+
+#[actix_web::main]
+async fn main() -> ExitCode {
+    report_exit(run_command(Arguments::parse().command.unwrap_or(Command::Serve)).await)
+}

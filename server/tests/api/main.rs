@@ -1,0 +1,15 @@
+//! HTTP tests against the real server, a real database and a loopback SMTP sink.
+//!
+//! `TEST_DATABASE_URL` selects the database server; each test creates and drops its own schema.
+
+#![allow(
+    clippy::expect_used,
+    clippy::indexing_slicing,
+    clippy::panic,
+    clippy::unwrap_used
+)]
+
+mod support;
+
+mod contract;
+mod sign_in;

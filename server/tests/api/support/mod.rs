@@ -1,0 +1,4 @@
+pub mod client;
+pub mod database;
+pub mod server;
+pub mod smtp_sink;
