@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
 import type {Socket, SocketFailure, TcpHandlers, TcpOptions} from '../socketTypes';
 
-/** The library reports errors as text only, on iOS in the `close` event. */
+/** The library reports errors as text only. */
 function classifyError(error: unknown): SocketFailure {
   return /refused/i.test(String(error)) ? 'refused' : 'unreachable';
 }

@@ -37,12 +37,16 @@ export interface IppResponse {
   printerAttributes: IppAttributes;
 }
 
-function encodeField(text: string): number[] {
-  const bytes = Buffer.from(text);
+export function encodeField(content: string | Uint8Array): number[] {
+  const bytes = typeof content === 'string' ? Buffer.from(content) : content;
   return [Math.floor(bytes.length / 256), bytes.length % 256, ...bytes];
 }
 
-function encodeAttribute(tag: number, name: string, values: readonly string[]): number[] {
+export function encodeAttribute(
+  tag: number,
+  name: string,
+  values: readonly (string | Uint8Array)[],
+): number[] {
   return values.flatMap((value, index) => [
     tag,
     ...encodeField(index === 0 ? name : ''),

@@ -9,7 +9,7 @@ import {createIppReading, REQUESTED_ATTRIBUTES} from './ippReading';
 import {postRequest} from './postRequest';
 
 export const DEFAULT_IPP_PORT = 631;
-const HTTPS_PORT = 443;
+export const HTTPS_PORT = 443;
 
 const PATHS = ['/ipp/print', '/ipp/printer', '/ipp', '/ipp/port1', '/', '/Epson_IPP_Printer'];
 const VERSIONS: IppVersion[] = [

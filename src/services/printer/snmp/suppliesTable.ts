@@ -7,6 +7,7 @@ import {toInteger, toText} from './snmpValues';
 
 /** prtMarkerSuppliesEntry of RFC 3805. */
 export const SUPPLIES_OID = '1.3.6.1.2.1.43.11.1.1';
+export const COLORANT_VALUE_OID = '1.3.6.1.2.1.43.12.1.1.4';
 
 const COLUMN = {
   colorantIndex: `${SUPPLIES_OID}.3`,
@@ -16,7 +17,7 @@ const COLUMN = {
   unit: `${SUPPLIES_OID}.7`,
   capacity: `${SUPPLIES_OID}.8`,
   level: `${SUPPLIES_OID}.9`,
-  colorantValue: '1.3.6.1.2.1.43.12.1.1.4',
+  colorantValue: COLORANT_VALUE_OID,
 };
 
 const RECEPTACLE_CLASS = 4;
