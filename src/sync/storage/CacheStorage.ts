@@ -64,7 +64,8 @@ export class CacheStorage {
       timeout: 0,
       serialize: false,
       getStoredState: async () => {
-        await waitUntilReadable?.();
+        // redux-persist calls this inside a reducer, where the store must not be used.
+        await Promise.resolve().then(waitUntilReadable);
         return this.recovery.readWithRecovery(
           async () => migrate(await this.readSlice(KEY_PREFIX + key), CACHE_VERSION),
           () => this.discardSlice(KEY_PREFIX + key),
