@@ -14,6 +14,11 @@ export const common = {
   optional: 'Optional',
   percent: '{{value}}%',
   clearSearch: 'Clear search',
+  linkFailed: "Couldn't open {{url}}",
+  notLoaded: {
+    title: "Couldn't load your printers",
+    message: 'This phone needs a connection once. After that, Tonerly works offline too.',
+  },
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   status: {ok: 'OK', low: 'Low', out: 'Out'},
