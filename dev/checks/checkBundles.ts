@@ -43,6 +43,7 @@ function buildBundle(platform: string, entryFile: string, bundlePath: string): s
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
   ]);
   return JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
 }
