@@ -1,40 +1,46 @@
 import type {KeyValueStorage, SecureStorage} from '../../src/platform/types';
 import {createGate, type Gate} from './createGate';
 
-interface StorageControls {
-  entries: Map<string, string>;
+interface StorageGates {
   reads: Gate;
   writes: Gate;
 }
 
-export interface FakeStorage extends KeyValueStorage, StorageControls {}
+export interface GatedStorage extends KeyValueStorage, StorageGates {}
 
-export interface FakeSecureStorage extends SecureStorage, StorageControls {}
+export interface FakeStorage extends GatedStorage {
+  entries: Map<string, string>;
+}
 
-export function createFakeStorage(entries = new Map<string, string>()): FakeStorage {
+export interface FakeSecureStorage extends SecureStorage, StorageGates {
+  entries: Map<string, string>;
+}
+
+export function withGates(storage: KeyValueStorage): GatedStorage {
   const reads = createGate();
   const writes = createGate();
   return {
-    entries,
     reads,
     writes,
-    async getAllKeys() {
-      await reads.pass();
-      return [...entries.keys()];
-    },
-    async getMany(keys) {
-      await reads.pass();
-      return Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null]));
-    },
+    getAllKeys: () => reads.pass().then(() => storage.getAllKeys()),
+    getMany: keys => reads.pass().then(() => storage.getMany(keys)),
+    setMany: entries => writes.pass().then(() => storage.setMany(entries)),
+    removeMany: keys => writes.pass().then(() => storage.removeMany(keys)),
+  };
+}
+
+export function createFakeStorage(entries = new Map<string, string>()): FakeStorage {
+  const storage = withGates({
+    getAllKeys: async () => [...entries.keys()],
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null])),
     async setMany(newEntries) {
-      await writes.pass();
       Object.entries(newEntries).forEach(([key, value]) => entries.set(key, value));
     },
     async removeMany(keys) {
-      await writes.pass();
       keys.forEach(key => entries.delete(key));
     },
-  };
+  });
+  return {...storage, entries};
 }
 
 export function toSecureStorage(storage: KeyValueStorage): SecureStorage {
