@@ -3,24 +3,24 @@ import type {EncryptedStorage} from '../../services/storage/createEncryptedStora
 import type {Mutation} from '../mutations';
 import type {ReadRecovery} from './ReadRecovery';
 
-/** Increment when the shape of `Mutation` changes, and convert older entries in `readMutation`. */
+/** Increment when the shape of `Mutation` changes, and convert older entries in `readEntry`. */
 const QUEUE_VERSION = 1;
 const SEQUENCE_DIGIT_COUNT = 12;
 
-interface StoredMutation {
+interface StoredEntry {
   version: number;
-  mutation: Mutation;
+  mutations: Mutation[];
 }
 
 /**
- * The stored queue of one user in one workspace. Each mutation has its own key,
+ * The stored queue of one user in one workspace. The mutations of each save are one entry,
  * `queue/<user>/<workspace>/<sequence number>`, so an append costs the same at any queue length.
  */
 export class QueueStorage {
   private readonly storage: EncryptedStorage;
   private readonly userPrefix: string;
   private readonly prefix: string;
-  private readonly keyByMutationId = new Map<string, string>();
+  private readonly keyByLastMutationId = new Map<string, string>();
   private nextSequenceNumber = 0;
 
   constructor(storage: EncryptedStorage, session: Session) {
@@ -34,35 +34,36 @@ export class QueueStorage {
     const keys = (await recovery.readWithRecovery(() => this.storage.listKeys(this.prefix))).sort();
     const lastKey = keys[keys.length - 1];
     this.nextSequenceNumber = lastKey ? Number(lastKey.slice(this.prefix.length)) + 1 : 0;
-    const mutations = await Promise.all(
+    const entries = await Promise.all(
       keys.map(key =>
         recovery.readWithRecovery(
-          () => this.readMutation(key),
+          () => this.readEntry(key),
           () => this.storage.removeValues([key]),
         ),
       ),
     );
-    return mutations.filter(mutation => mutation !== null);
+    return entries.flat();
   }
 
-  /** Stores all of `mutations` or none. */
+  /** `mutations` must not be empty. */
   async appendMutations(mutations: Mutation[]): Promise<void> {
-    const values: Record<string, StoredMutation> = {};
-    for (const mutation of mutations) {
-      const key = this.prefix + String(this.nextSequenceNumber).padStart(SEQUENCE_DIGIT_COUNT, '0');
-      this.nextSequenceNumber += 1;
-      this.keyByMutationId.set(mutation.id, key);
-      values[key] = {version: QUEUE_VERSION, mutation};
-    }
-    await this.storage.writeValues(values);
+    const key = this.prefix + String(this.nextSequenceNumber).padStart(SEQUENCE_DIGIT_COUNT, '0');
+    this.nextSequenceNumber += 1;
+    const entry: StoredEntry = {version: QUEUE_VERSION, mutations};
+    await this.storage.writeValues({[key]: entry});
+    this.indexEntry(key, mutations);
   }
 
+  /**
+   * An entry is removed with its last mutation, which the server answers after the others. After a
+   * restart before that, the entry's earlier mutations are sent again, which changes nothing.
+   */
   async removeMutations(mutations: Mutation[]): Promise<void> {
-    const keys = mutations.flatMap(({id}) => this.keyByMutationId.get(id) ?? []);
+    const keys = mutations.flatMap(({id}) => this.keyByLastMutationId.get(id) ?? []);
     if (keys.length > 0) {
       await this.storage.removeValues(keys);
     }
-    mutations.forEach(({id}) => this.keyByMutationId.delete(id));
+    mutations.forEach(({id}) => this.keyByLastMutationId.delete(id));
   }
 
   async eraseQueue(): Promise<void> {
@@ -75,15 +76,19 @@ export class QueueStorage {
     await this.storage.removeValues(keys.filter(key => !key.startsWith(this.prefix)));
   }
 
-  private async readMutation(key: string): Promise<Mutation | null> {
-    const stored = (await this.storage.readValue(key)) as StoredMutation | undefined;
-    if (!stored) {
-      return null;
+  private async readEntry(key: string): Promise<Mutation[]> {
+    const entry = (await this.storage.readValue(key)) as StoredEntry | undefined;
+    if (!entry) {
+      return [];
     }
-    if (stored.version !== QUEUE_VERSION) {
-      throw new Error(`${key} has version ${stored.version}, expected ${QUEUE_VERSION}`);
+    if (entry.version !== QUEUE_VERSION) {
+      throw new Error(`${key} has version ${entry.version}, expected ${QUEUE_VERSION}`);
     }
-    this.keyByMutationId.set(stored.mutation.id, key);
-    return stored.mutation;
+    this.indexEntry(key, entry.mutations);
+    return entry.mutations;
+  }
+
+  private indexEntry(key: string, mutations: Mutation[]): void {
+    this.keyByLastMutationId.set(mutations[mutations.length - 1].id, key);
   }
 }
