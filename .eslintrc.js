@@ -106,7 +106,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import', '@typescript-eslint'],
-  ignorePatterns: ['android/', 'ios/', 'server/', 'src/services/api/schema.d.ts'],
+  ignorePatterns: ['/android/', '/ios/', '/server/', '/vendor/', '/src/services/api/schema.d.ts'],
   settings: {'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}}},
   rules: {'no-void': ['error', {allowAsStatement: true}]},
   overrides: [

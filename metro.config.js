@@ -1,11 +1,11 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: {
+    // Build output changes constantly and holds no module, so Metro need not watch it.
+    blockList: [/[\\/]server[\\/]target(?:[\\/]|$)/, /[\\/]\.output(?:[\\/]|$)/],
+  },
+};
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);

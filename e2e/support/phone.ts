@@ -27,9 +27,9 @@ export interface Phone {
   errors: string[];
   /** Runs `callback` in the page, on the fakes. It can use no variable but its `argument`. */
   withServices<Result, Argument = undefined>(
-    callback: (services: BrowserServices, argument: Argument) => Result,
+    callback: (services: BrowserServices, argument: Argument) => Result | Promise<Result>,
     argument?: Argument,
-  ): Promise<Awaited<Result>>;
+  ): Promise<Result>;
   setConnection(connection: Connection): Promise<void>;
   /** Signs in through the app's store, without the sign-in screen. */
   signIn(email: string): Promise<void>;

@@ -26,7 +26,8 @@ export function createWorkletsPlugin(): Plugin {
     },
   };
   return {
-    ...compiler,
+    name: compiler.name,
+    transform: compiler.transform,
     enforce: 'pre',
     config: () => ({optimizeDeps: {rolldownOptions: {plugins: [compiler]}}}),
   };

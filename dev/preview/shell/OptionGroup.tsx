@@ -5,7 +5,7 @@ interface OptionGroupProps<Value extends string> {
   /** The label of each value. */
   options: Record<Value, string>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function OptionGroup<Value extends string>(props: OptionGroupProps<Value>): ReactElement {
