@@ -1,3 +1,4 @@
+import {watchForegroundReads} from './features/autoRead/watchForegroundReads';
 import type {PlatformServices, Unsubscribe} from './platform/types';
 import {createApi} from './services/api/createApi';
 import {createCipher} from './services/storage/createCipher';
@@ -21,7 +22,7 @@ export interface Runtime {
 /** Reacts to the store or the phone from start-up until the returned function is called. */
 export type Watcher = (runtime: Runtime) => Unsubscribe;
 
-const WATCHERS: Watcher[] = [];
+const WATCHERS: Watcher[] = [watchForegroundReads];
 
 export function createRuntime(
   platform: PlatformServices,

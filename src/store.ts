@@ -6,6 +6,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import {autoReadSlice, type AutoReadState} from './features/autoRead/autoReadSlice';
 import {levelHistorySlice, type LevelHistoryState} from './features/levelHistory/levelHistorySlice';
 import {preferencesSlice, type PreferencesState} from './features/preferences/preferencesSlice';
 import type {PlatformServices} from './platform/types';
@@ -21,6 +22,7 @@ import type {CacheStorage} from './sync/storage/CacheStorage';
 import type {SyncEngine} from './sync/SyncEngine';
 
 export interface RootState extends SyncState {
+  autoRead: AutoReadState;
   levelHistory: Persisted<LevelHistoryState>;
   preferences: Persisted<PreferencesState>;
 }
@@ -51,6 +53,7 @@ export function createStore(services: ThunkServices, cache: CacheStorage): AppSt
     session: sessionSlice.reducer,
     queue: reduceQueue,
     syncStatus: statusSlice.reducer,
+    autoRead: autoReadSlice.reducer,
     preferences: cache.persistSlice('preferences', preferencesSlice.reducer),
     clock: cache.persistSlice('clock', clockSlice.reducer),
     records: cache.persistSlice('records', reduceRecords),

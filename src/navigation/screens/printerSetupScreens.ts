@@ -1,8 +1,16 @@
+import type {DiscoveredPrinter} from '../../platform/printerTypes';
 import type {ScreenList} from './screenList';
 
 export type PrinterSetupParams = {
-  PrinterForm: {printerId?: string; duplicateOfId?: string} | undefined;
-  FindPrinters: undefined;
+  PrinterForm:
+    | {
+        printerId?: string;
+        duplicateOfId?: string;
+        startsAutoRead?: boolean;
+        discovered?: DiscoveredPrinter;
+      }
+    | undefined;
+  FindPrinters: {printerId?: string} | undefined;
 };
 
 export const printerSetupScreens: ScreenList<PrinterSetupParams> = {};
