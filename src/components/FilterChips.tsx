@@ -16,7 +16,7 @@ interface FilterChipsProps<Value> {
   label: string;
   options: ChipOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A wrapping row of chips, of which one is selected. */

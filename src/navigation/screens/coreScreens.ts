@@ -1,3 +1,7 @@
+import {CartridgeFormScreen} from '../../screens/cartridge/CartridgeFormScreen';
+import {CartridgeHistoryScreen} from '../../screens/history/CartridgeHistoryScreen';
+import {PrinterDetailScreen} from '../../screens/printer/PrinterDetailScreen';
+import {ReplacementFormScreen} from '../../screens/replacement/ReplacementFormScreen';
 import type {ScreenList} from './screenList';
 
 export type CoreParams = {
@@ -7,4 +11,9 @@ export type CoreParams = {
   ReplacementForm: {cartridgeId: string; replacementId?: string};
 };
 
-export const coreScreens: ScreenList<CoreParams> = {};
+export const coreScreens: ScreenList<CoreParams> = {
+  PrinterDetail: PrinterDetailScreen,
+  CartridgeForm: CartridgeFormScreen,
+  CartridgeHistory: CartridgeHistoryScreen,
+  ReplacementForm: ReplacementFormScreen,
+};

@@ -1,0 +1,126 @@
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {Divider} from '../../../components/Divider';
+import {ListRow} from '../../../components/ListRow';
+import {SectionLabel} from '../../../components/SectionLabel';
+import type {HistoryEntry} from '../../../features/levelHistory/levelHistorySelectors';
+import {selectUserName} from '../../../features/workspace/workspaceSelectors';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useMoneyFormatter} from '../../../hooks/useMoneyFormatter';
+import {useAppSelector} from '../../../hooks/useStore';
+import type {Cartridge, LevelEvent, Replacement} from '../../../services/api/types';
+import {getStatus} from '../../../sync/cartridgeRules';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
+import {radii, spacing} from '../../../theme/tokens';
+import {formatShortDate, formatTime} from '../../../utils/dates';
+import {joinTexts} from '../../../utils/joinTexts';
+import {toCents} from '../../../utils/money';
+
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  cartridge: Cartridge;
+  now: number;
+  isFirstOfMonth: boolean;
+  isLastOfMonth: boolean;
+}
+
+/** The rows of one month join into one card, which keeps the list virtualized row by row. */
+export function HistoryRow({
+  entry,
+  cartridge,
+  now,
+  isFirstOfMonth,
+  isLastOfMonth,
+}: HistoryRowProps): ReactElement {
+  const styles = useStyles();
+  const dateText = formatShortDate(entry.date, now);
+  return (
+    <View style={styles.container}>
+      {isFirstOfMonth && <SectionLabel label={format(parseISO(entry.date), 'MMMM yyyy')} />}
+      <View style={[styles.row, isFirstOfMonth && styles.first, isLastOfMonth && styles.last]}>
+        {!isFirstOfMonth && <Divider />}
+        {entry.kind === 'level' ? (
+          <LevelEventRow
+            event={entry.event}
+            thresholdPct={cartridge.threshold_pct}
+            dateText={dateText}
+          />
+        ) : (
+          <ReplacementRow replacement={entry.replacement} dateText={dateText} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface LevelEventRowProps {
+  event: LevelEvent;
+  thresholdPct: number;
+  dateText: string;
+}
+
+function LevelEventRow({event, thresholdPct, dateText}: LevelEventRowProps): ReactElement {
+  const {t} = useTranslation(['cartridge', 'common']);
+  const userName = useAppSelector(state => selectUserName(state, event.user_id));
+  const status = getStatus({level_pct: event.level_pct, threshold_pct: thresholdPct});
+  return (
+    <View accessible>
+      <ListRow
+        icon={event.source === 'auto' ? 'wifi' : 'pencil-outline'}
+        tone={status === 'ok' ? 'neutral' : status}
+        title={t(`history.${event.source}Level`)}
+        subtitle={joinTexts([`${dateText}, ${formatTime(event.at)}`, userName])}
+        value={t('common:percent', {value: event.level_pct})}
+      />
+    </View>
+  );
+}
+
+interface ReplacementRowProps {
+  replacement: Replacement;
+  dateText: string;
+}
+
+function ReplacementRow({replacement, dateText}: ReplacementRowProps): ReactElement {
+  const {t} = useTranslation('cartridge', {keyPrefix: 'history'});
+  const navigation = useAppNavigation();
+  const formatMoney = useMoneyFormatter();
+  const {id, cartridge_id, cost, note, user_id} = replacement;
+  const userName = useAppSelector(state => selectUserName(state, user_id));
+  const costText = cost === null ? t('costMissing') : formatMoney(toCents(cost));
+  return (
+    <ListRow
+      icon="swap-horizontal"
+      tone="ok"
+      title={t('replaced')}
+      subtitle={joinTexts([joinTexts([dateText, userName]), note], '\n')}
+      {...(cost === null ? {trailing: <Badge tone="low" label={costText} />} : {value: costText})}
+      accessibilityLabel={joinTexts([t('replaced'), dateText, userName, costText, note], ', ')}
+      onPress={() =>
+        navigation.navigate('ReplacementForm', {cartridgeId: cartridge_id, replacementId: id})
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {gap: spacing.sm},
+  row: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  first: {borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
+  last: {
+    marginBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));
