@@ -3,7 +3,7 @@ import type {RootState} from '../../store';
 import {compareStrings} from '../../utils/collections';
 import {selectCartridges} from '../cartridges/cartridgeSelectors';
 import {getPartKey, groupByPart} from './partKey';
-import {buildPart, hasStockActivity, type Part} from './parts';
+import {buildPart, keepsSpares, type Part} from './parts';
 import {selectLedgers, selectMinimums, selectOpenLines} from './stockSelectors';
 
 /** Every part that a cartridge or a stock record names, by part key, in the order of the keys. */
@@ -33,7 +33,9 @@ export const selectPartsByKey: (state: RootState) => Map<string, Part> = createS
 
 /** Leaves out a part that no cartridge uses and of which only a stock log remains. */
 export const selectParts: (state: RootState) => Part[] = createSelector(selectPartsByKey, parts =>
-  [...parts.values()].filter(part => part.cartridges.length > 0 || hasStockActivity(part)),
+  [...parts.values()].filter(
+    part => part.cartridges.length > 0 || keepsSpares(part) || part.onOrderCount > 0,
+  ),
 );
 
 export function selectPart(state: RootState, partNumber: string): Part | undefined {

@@ -70,9 +70,8 @@ export function isBelowMinimum({spareCount, minimum}: Part): boolean {
   return spareCount < minimum;
 }
 
-/** True when the part has spares, a minimum or an open order. */
-export function hasStockActivity({spareCount, minimum, onOrderCount}: Part): boolean {
-  return spareCount + minimum + onOrderCount > 0;
+export function keepsSpares({spareCount, minimum}: Part): boolean {
+  return spareCount > 0 || minimum > 0;
 }
 
 export function getPrinterCount({cartridges}: Part): number {

@@ -5,6 +5,7 @@ export const reorder = {
   orderedCount: '{{count}} ordered',
   toBuyCount: '{{count}} to buy',
   nothingToBuy: 'Nothing to buy',
+  nothingMore: 'nothing to buy',
   view: {label: 'Group the list', printer: 'By printer', part: 'By part'},
   sections: {
     toBuy: 'To buy',
@@ -19,6 +20,8 @@ export const reorder = {
     level: '{{name}} {{level}}%',
     logReplacement: 'Log replacement',
     logReplacementLabel: 'Log replacement: {{cartridge}}, {{printer}}',
+    receivedLabel: 'Received: {{cartridge}}, {{printer}}',
+    notesHint: "Opens this part's spares and orders",
     spares_one: '{{count}} spare in stock',
     spares_other: '{{count}} spares in stock',
     sharedSpares_one: '{{count}} spare in stock for {{lowCount}} cartridges',
@@ -54,6 +57,7 @@ export const reorder = {
     copied: 'Copied the order',
     share: 'Share order',
     markAll: 'Mark all ordered',
+    coveredTitle: 'Nothing more to buy',
     covered: 'Spares and open orders cover everything on the list.',
   },
   text: {
@@ -77,7 +81,7 @@ export const reorder = {
     action: 'Check old levels',
     title: 'Old levels',
     subtitle: 'Not updated for {{days}} days or more',
-    updated: 'Last updated {{age}}',
+    printers: 'Printers to check',
     emptyTitle: 'Every level is up to date',
     emptyMessage: 'The reorder list rests on recent levels.',
     emptyAction: 'Back to Reorder',
