@@ -28,6 +28,7 @@ function toCell(columnOid: string, varbind: Varbind | null | undefined): Cell | 
 
 export function createSnmpClient(transport: SnmpTransport): SnmpClient {
   let maxBatchSize = Infinity;
+  let hasResponded = false;
 
   /** Returns one result per OID, dividing the request when the agent cannot answer it whole. */
   async function requestVarbinds(pduType: number, oids: string[]): Promise<(Varbind | null)[]> {
@@ -39,6 +40,7 @@ export function createSnmpClient(transport: SnmpTransport): SnmpClient {
       return (await Promise.all(batches.map(batch => requestVarbinds(pduType, batch)))).flat();
     }
     const response = await transport.sendRequest(pduType, oids);
+    hasResponded ||= response !== null;
     if (response?.errorStatus === ERROR_STATUS.authorizationError) {
       throw new ReadError('refused', 'SNMP agent returned authorizationError');
     }
@@ -59,7 +61,9 @@ export function createSnmpClient(transport: SnmpTransport): SnmpClient {
       const varbinds = await requestVarbinds(pduType, otherOids);
       return [...varbinds.slice(0, absentIndex), null, ...varbinds.slice(absentIndex)];
     }
-    maxBatchSize = Math.min(maxBatchSize, Math.ceil(oids.length / 2));
+    // Silence before the first response leaves no time to find the limit by halving.
+    const batchSize = hasResponded ? Math.ceil(oids.length / 2) : 1;
+    maxBatchSize = Math.min(maxBatchSize, batchSize);
     return requestVarbinds(pduType, oids);
   }
 

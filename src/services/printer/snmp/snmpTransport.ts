@@ -5,11 +5,13 @@ import {ReadError, toReadError} from '../ReadError';
 import {decodeMessage, encodeMessage, PDU_TYPE, SNMP_VERSION} from './snmpMessage';
 import type {SnmpMessage} from './snmpMessage';
 
+/** A random start keeps a late response to an earlier read from matching. */
+const MAX_INITIAL_REQUEST_ID = 0x4000;
 const INITIAL_RETRANSMIT_MS = 300;
 const MIN_RETRANSMIT_MS = 100;
 const MAX_RETRANSMIT_MS = 800;
 const RETRANSMIT_BACKOFF = 1.5;
-/** After this many transmissions, an agent that answered before is taken to drop the request. */
+/** After this many transmissions, the agent is taken to drop a request for several OIDs. */
 const MAX_DIVISIBLE_TRANSMISSIONS = 4;
 const MAX_CONSECUTIVE_INVALID_DATAGRAMS = 4;
 
@@ -20,7 +22,7 @@ export interface SnmpAgent {
 
 export interface SnmpTransport {
   /**
-   * Retransmits until a response arrives or the read ends. Resolves with null when a responsive
+   * Retransmits until a response arrives or the read ends. Resolves with null when the
    * agent keeps ignoring a request for several OIDs.
    */
   sendRequest(pduType: number, oids: string[]): Promise<SnmpMessage | null>;
@@ -30,7 +32,10 @@ export interface SnmpTransport {
 interface PendingRequest {
   resolve(response: SnmpMessage | null): void;
   reject(error: ReadError): void;
-  sentAt: number;
+  pduType: number;
+  oids: string[];
+  /** Each transmission has its own request id, so that a late response gives a true round trip. */
+  sendTimesById: Map<number, number>;
   timer?: ReturnType<typeof setTimeout>;
 }
 
@@ -40,9 +45,8 @@ export function openSnmpTransport(
   {port, community}: SnmpAgent,
   {address, signal, trace}: ReadContext,
 ): SnmpTransport {
-  const pendingRequests = new Map<number, PendingRequest>();
-  // Ids of exactly two bytes, which agents that mishandle long or negative ids also return intact.
-  let nextRequestId = 0x100 + Math.floor(Math.random() * 0x4000);
+  const pendingRequests = new Set<PendingRequest>();
+  let nextRequestId = 1 + Math.floor(Math.random() * MAX_INITIAL_REQUEST_ID);
   let agentVersion: number | null = null;
   let retransmitMs = INITIAL_RETRANSMIT_MS;
   let byteCount = 0;
@@ -97,8 +101,11 @@ export function openSnmpTransport(
   }
 
   function handleMessage(message: SnmpMessage): void {
-    const request = pendingRequests.get(message.requestId);
-    if (!request || message.pduType !== PDU_TYPE.response) {
+    const request = [...pendingRequests].find(({sendTimesById}) =>
+      sendTimesById.has(message.requestId),
+    );
+    const sentAt = request?.sendTimesById.get(message.requestId);
+    if (!request || sentAt === undefined || message.pduType !== PDU_TYPE.response) {
       return;
     }
     if (agentVersion === null) {
@@ -106,11 +113,9 @@ export function openSnmpTransport(
       trace(`agent answers ${agentVersion === SNMP_VERSION.v1 ? 'v1' : 'v2c'}`);
     }
     decodeErrors = [];
-    const roundTripMs = Date.now() - request.sentAt;
+    const roundTripMs = Date.now() - sentAt;
     retransmitMs = Math.min(Math.max(3 * roundTripMs, MIN_RETRANSMIT_MS), MAX_RETRANSMIT_MS);
-    clearTimeout(request.timer);
-    pendingRequests.delete(message.requestId);
-    request.resolve(message);
+    resolveRequest(request, message);
   }
 
   function selectVersions(transmissionIndex: number): number[] {
@@ -120,35 +125,41 @@ export function openSnmpTransport(
     return transmissionIndex === 0 ? [SNMP_VERSION.v1] : [SNMP_VERSION.v1, SNMP_VERSION.v2c];
   }
 
+  function transmit(request: PendingRequest): void {
+    const {pduType, oids, sendTimesById} = request;
+    const transmissionIndex = sendTimesById.size;
+    if (oids.length > 1 && transmissionIndex === MAX_DIVISIBLE_TRANSMISSIONS) {
+      resolveRequest(request, null);
+      return;
+    }
+    const requestId = nextRequestId++;
+    const varbinds = oids.map(oid => ({oid, value: null}));
+    const fields = {community, pduType, requestId, errorStatus: 0, errorIndex: 0, varbinds};
+    for (const version of selectVersions(transmissionIndex)) {
+      socket.send(encodeMessage({...fields, version}));
+    }
+    sendTimesById.set(requestId, Date.now());
+    request.timer = setTimeout(
+      () => transmit(request),
+      Math.min(retransmitMs * RETRANSMIT_BACKOFF ** transmissionIndex, MAX_RETRANSMIT_MS),
+    );
+  }
+
+  function resolveRequest(request: PendingRequest, response: SnmpMessage | null): void {
+    clearTimeout(request.timer);
+    pendingRequests.delete(request);
+    request.resolve(response);
+  }
+
   function sendRequest(pduType: number, oids: string[]): Promise<SnmpMessage | null> {
     return new Promise((resolve, reject) => {
       if (closeError) {
         reject(closeError);
         return;
       }
-      const requestId = nextRequestId++;
-      const varbinds = oids.map(oid => ({oid, value: null}));
-      const fields = {community, pduType, requestId, errorStatus: 0, errorIndex: 0, varbinds};
-      const request: PendingRequest = {resolve, reject, sentAt: 0};
-      const isDivisible = agentVersion !== null && oids.length > 1;
-      const encodeDatagram = (version: number): Uint8Array => encodeMessage({...fields, version});
-
-      function transmit(transmissionIndex: number): void {
-        if (isDivisible && transmissionIndex === MAX_DIVISIBLE_TRANSMISSIONS) {
-          pendingRequests.delete(requestId);
-          resolve(null);
-          return;
-        }
-        selectVersions(transmissionIndex).forEach(version => socket.send(encodeDatagram(version)));
-        request.sentAt = Date.now();
-        request.timer = setTimeout(
-          () => transmit(transmissionIndex + 1),
-          Math.min(retransmitMs * RETRANSMIT_BACKOFF ** transmissionIndex, MAX_RETRANSMIT_MS),
-        );
-      }
-
-      transmit(0);
-      pendingRequests.set(requestId, request);
+      const request: PendingRequest = {pduType, oids, sendTimesById: new Map(), resolve, reject};
+      pendingRequests.add(request);
+      transmit(request);
     });
   }
 
