@@ -9,8 +9,10 @@ import {
 import {autoReadSlice, type AutoReadState} from './features/autoRead/autoReadSlice';
 import {levelHistorySlice, type LevelHistoryState} from './features/levelHistory/levelHistorySlice';
 import {preferencesSlice, type PreferencesState} from './features/preferences/preferencesSlice';
+import {invitationsSlice} from './features/team/invitationsSlice';
 import type {PlatformServices} from './platform/types';
 import type {Api} from './services/api/createApi';
+import type {Invitation} from './services/api/types';
 import {reduceHistory, reduceRecords} from './sync/state/cacheReducers';
 import {clockSlice} from './sync/state/clockSlice';
 import {reduceQueue} from './sync/state/queueReducer';
@@ -23,6 +25,7 @@ import type {SyncEngine} from './sync/SyncEngine';
 
 export interface RootState extends SyncState {
   autoRead: AutoReadState;
+  invitations: Invitation[];
   levelHistory: Persisted<LevelHistoryState>;
   preferences: Persisted<PreferencesState>;
 }
@@ -52,6 +55,7 @@ export function createStore(services: ThunkServices, cache: CacheStorage): AppSt
   const reduceSlices = combineReducers({
     session: sessionSlice.reducer,
     queue: reduceQueue,
+    invitations: invitationsSlice.reducer,
     syncStatus: statusSlice.reducer,
     autoRead: autoReadSlice.reducer,
     preferences: cache.persistSlice('preferences', preferencesSlice.reducer),
