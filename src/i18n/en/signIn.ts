@@ -9,7 +9,7 @@ export const signIn = {
   },
   code: {
     title: 'Check your e-mail',
-    explanation: 'We sent a code to {{email}}. It works for 10 minutes.',
+    explanation: 'Within 10 minutes, enter the code sent to\n{{email}}',
     label: 'Six-digit code',
     submit: 'Sign in',
     resend: 'Send a new code',

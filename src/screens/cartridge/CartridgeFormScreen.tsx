@@ -25,6 +25,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import type {Cartridge, Printer} from '../../services/api/types';
 import {spacing} from '../../theme/tokens';
 import {getChangedFields} from '../../utils/collections';
+import {MarkerField} from '../autoRead/MarkerField';
 import {MissingRecordScreen} from '../printer/MissingRecordScreen';
 import {getCartridgeFormValues, type CartridgeFormValues} from './cartridgeFormValues';
 import {ColorAndNameFields} from './components/ColorAndNameFields';
@@ -139,6 +140,11 @@ function CartridgeForm({printer, cartridge}: CartridgeFormProps): ReactElement {
             onChange={supplyType => form.setFieldValue('supply_type', supplyType)}
           />
         </Field>
+        <MarkerField
+          printerId={printer.id}
+          value={form.values.marker_index}
+          onChange={markerIndex => form.setFieldValue('marker_index', markerIndex)}
+        />
         {cartridge && (
           <Button
             variant="destructiveText"

@@ -17,12 +17,14 @@ import {
 } from '../../features/printers/printerSelectors';
 import {useContentStyle} from '../../hooks/useContentStyle';
 import {useNow} from '../../hooks/useNow';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../hooks/useStore';
 import {useTheme} from '../../theme/ThemeProvider';
 import {spacing} from '../../theme/tokens';
 import {joinTexts} from '../../utils/joinTexts';
-import {syncNow} from '../../features/session/sessionThunks';
+import {RefreshProgress} from '../autoRead/RefreshProgress';
+import {useRefreshPrinters} from '../autoRead/useRefreshPrinters';
 import {useAddPrinter} from '../printer/usePrinterActions';
+import {InvitationBanner} from '../team/InvitationBanner';
 import {JoinNotice} from './components/JoinNotice';
 import {NoMatches} from './components/NoMatches';
 import {NoPrinters} from './components/NoPrinters';
@@ -34,8 +36,7 @@ export function DashboardScreen(): ReactElement {
   const {colors} = useTheme();
   const now = useNow();
   const addPrinter = useAddPrinter();
-  const dispatch = useAppDispatch();
-  const refreshPrinters = (): Promise<boolean> => dispatch(syncNow());
+  const {refreshPrinters, isRefreshing} = useRefreshPrinters();
   const summaries = useAppSelector(selectPrinterSummaries);
   const counts = useAppSelector(selectStatusCounts);
   const [filter, setFilter] = useState<StatusFilter>('all');
@@ -73,7 +74,7 @@ export function DashboardScreen(): ReactElement {
     t('reorderCount', {count: counts.low + counts.out}),
   ]);
   const actions: HeaderAction[] = [
-    {icon: 'refresh', label: t('refresh'), onPress: refreshPrinters, isLoading: isPulled},
+    {icon: 'refresh', label: t('refresh'), onPress: refreshPrinters, isLoading: isRefreshing},
     isSearching
       ? {icon: 'close', label: t('search.close'), onPress: () => setQuery(null)}
       : {icon: 'magnify', label: t('search.open'), onPress: () => setQuery('')},
@@ -114,6 +115,8 @@ export function DashboardScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <JoinNotice />
+            <InvitationBanner />
+            <RefreshProgress />
             {hasPrinters && !isSearching && <StatCards counts={counts} />}
             {hasPrinters && (
               <FilterChips

@@ -15,6 +15,7 @@ import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Printer} from '../../services/api/types';
 import {spacing} from '../../theme/tokens';
+import {AutoReadCard} from '../autoRead/AutoReadCard';
 import {UpdateLevelSheet} from '../cartridge/UpdateLevelSheet';
 import {CartridgeCard} from './components/CartridgeCard';
 import {MissingRecordScreen} from './MissingRecordScreen';
@@ -72,6 +73,7 @@ function PrinterDetail({printer}: {printer: Printer}): ReactElement {
         ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <>
+            <AutoReadCard printerId={printer.id} />
             {cartridges.length > 0 && <SectionLabel label={t('cartridges')} action={addAction} />}
           </>
         }

@@ -5,6 +5,7 @@ import {ColorDot} from '../../../components/ColorDot';
 import {Field} from '../../../components/Field';
 import {FilterChips, type ChipOption} from '../../../components/FilterChips';
 import {FormTextField} from '../../../components/FormTextField';
+import {inferColor} from '../../../features/cartridges/inferColor';
 import type {SupplyColor} from '../../../platform/printerTypes';
 import type {CartridgeFormValues} from '../cartridgeFormValues';
 
@@ -44,11 +45,7 @@ export function ColorAndNameFields(): ReactElement {
 
   function inferColorFromName(name: string): void {
     if (!isColorChosen) {
-      setFieldValue(
-        'color',
-        COMMON_COLORS.find(color => getColorName(color) === name) ?? null,
-        false,
-      );
+      setFieldValue('color', inferColor(name), false);
     }
   }
 
