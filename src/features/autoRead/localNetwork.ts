@@ -41,3 +41,14 @@ export async function runOnLocalNetwork<Value>(
   }
   return {blocker: null, value: laterAccess === 'granted' ? await operation() : value};
 }
+
+/** On iOS the first call shows the permission prompt, and resolves once it is answered. */
+export async function findBlocker({
+  network,
+  printerDiscovery,
+}: PlatformServices): Promise<ReadBlocker | null> {
+  if (!(await network.getStatus()).isWifi) {
+    return 'not_on_wifi';
+  }
+  return (await printerDiscovery.checkLocalNetworkAccess()) === 'denied' ? 'access_denied' : null;
+}

@@ -5,7 +5,7 @@ import {parseCost} from '../../utils/money';
 
 export type MessageKey = keyof typeof validation;
 
-const MAX_OPTIONAL_TEXT_LENGTH = 120;
+export const MAX_OPTIONAL_TEXT_LENGTH = 120;
 
 /** Fails a custom rule with the message `validation:<messageKey>`. */
 export function createFieldError(

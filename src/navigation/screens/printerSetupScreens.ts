@@ -1,16 +1,19 @@
-import type {DiscoveredPrinter} from '../../platform/printerTypes';
+import {
+  FindPrintersScreen,
+  type FindPrintersParams,
+} from '../../screens/printerSetup/FindPrintersScreen';
+import {
+  PrinterFormScreen,
+  type PrinterFormParams,
+} from '../../screens/printerSetup/PrinterFormScreen';
 import type {ScreenList} from './screenList';
 
 export type PrinterSetupParams = {
-  PrinterForm:
-    | {
-        printerId?: string;
-        duplicateOfId?: string;
-        startsAutoRead?: boolean;
-        discovered?: DiscoveredPrinter;
-      }
-    | undefined;
-  FindPrinters: {printerId?: string} | undefined;
+  PrinterForm: PrinterFormParams | undefined;
+  FindPrinters: FindPrintersParams | undefined;
 };
 
-export const printerSetupScreens: ScreenList<PrinterSetupParams> = {};
+export const printerSetupScreens: ScreenList<PrinterSetupParams> = {
+  PrinterForm: PrinterFormScreen,
+  FindPrinters: FindPrintersScreen,
+};

@@ -1,0 +1,47 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {ScrollScreen} from '../../components/Screen';
+import {selectPrinter} from '../../features/printers/printerSelectors';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useAppSelector} from '../../hooks/useStore';
+import type {DiscoveredPrinter} from '../../platform/printerTypes';
+import {PrinterForm} from './components/PrinterForm';
+
+export type PrinterFormParams = {
+  printerId?: string;
+  duplicateOfId?: string;
+  /** Opens with auto-read on, and tests the printer's address if it has one. */
+  startsAutoRead?: boolean;
+  /** The choice made in Find printers. */
+  discovered?: DiscoveredPrinter;
+};
+
+export function PrinterFormScreen({
+  route,
+}: StaticScreenProps<PrinterFormParams | undefined>): ReactElement {
+  const {t} = useTranslation(['printerSetup', 'common']);
+  const navigation = useAppNavigation();
+  const {
+    printerId = '',
+    duplicateOfId = '',
+    startsAutoRead = false,
+    discovered,
+  } = route.params ?? {};
+  const printer = useAppSelector(state => selectPrinter(state, printerId));
+  const original = useAppSelector(state => selectPrinter(state, duplicateOfId));
+  if (printerId && !printer) {
+    return (
+      <ScrollScreen title={t('title.edit')}>
+        <EmptyState
+          illustration="printer"
+          title={t('deleted.title')}
+          message={t('deleted.message')}
+          action={{label: t('common:tabs.Dashboard'), onPress: () => navigation.popTo('Tabs')}}
+        />
+      </ScrollScreen>
+    );
+  }
+  return <PrinterForm key={printerId} {...{printer, original, startsAutoRead, discovered}} />;
+}
