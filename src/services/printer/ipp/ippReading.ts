@@ -122,9 +122,13 @@ function parseMarkers(attributes: IppAttributes): Marker[] {
 export function createIppReading(attributes: IppAttributes): PrinterReading {
   const deviceId = parseDeviceId(getText(attributes, 'printer-device-id'));
   const model = getText(attributes, 'printer-make-and-model') || deviceId.model;
+  const cartridgeName = getText(attributes, 'marker-names');
   return {
     protocol: 'ipp',
-    brand: findBrand([model, deviceId.manufacturer]) ?? deviceId.manufacturer,
+    brand:
+      findBrand([model, deviceId.manufacturer]) ??
+      deviceId.manufacturer ??
+      findBrand([cartridgeName]),
     model,
     serialNumber:
       parseSerialNumber(getText(attributes, 'printer-serial-number')) ?? deviceId.serialNumber,

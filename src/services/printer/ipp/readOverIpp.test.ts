@@ -33,6 +33,13 @@ describe('attributes', () => {
     });
   });
 
+  test("give the cartridge's brand when the model names none", async () => {
+    const marker = {...BLACK_TONER, name: 'Canon CRG128 Black Toner'};
+    const {reading} = await readAttributes(buildIppAttributes('MF4800 Series', [marker]));
+
+    expect(reading.brand).toBe('Canon');
+  });
+
   test('with one value each give one marker', async () => {
     const {reading} = await readAttributes(buildIppAttributes('Brother HL', [BLACK_TONER]));
 
