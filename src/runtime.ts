@@ -1,4 +1,7 @@
+import {watchBackgroundSchedule} from './features/alerts/backgroundRead';
+import {watchDrops} from './features/alerts/watchDrops';
 import {watchForegroundReads} from './features/autoRead/watchForegroundReads';
+import {watchEntitlement} from './features/plan/watchEntitlement';
 import type {PlatformServices, Unsubscribe} from './platform/types';
 import {createApi} from './services/api/createApi';
 import {createCipher} from './services/storage/createCipher';
@@ -22,7 +25,12 @@ export interface Runtime {
 /** Reacts to the store or the phone from start-up until the returned function is called. */
 export type Watcher = (runtime: Runtime) => Unsubscribe;
 
-const WATCHERS: Watcher[] = [watchForegroundReads];
+const WATCHERS: Watcher[] = [
+  watchDrops,
+  watchBackgroundSchedule,
+  watchEntitlement,
+  watchForegroundReads,
+];
 
 export function createRuntime(
   platform: PlatformServices,

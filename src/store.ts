@@ -6,6 +6,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import {alertsSlice, type AlertsState} from './features/alerts/alertsSlice';
 import {autoReadSlice, type AutoReadState} from './features/autoRead/autoReadSlice';
 import {levelHistorySlice, type LevelHistoryState} from './features/levelHistory/levelHistorySlice';
 import {preferencesSlice, type PreferencesState} from './features/preferences/preferencesSlice';
@@ -24,6 +25,7 @@ import type {CacheStorage} from './sync/storage/CacheStorage';
 import type {SyncEngine} from './sync/SyncEngine';
 
 export interface RootState extends SyncState {
+  alerts: AlertsState;
   autoRead: AutoReadState;
   invitations: Invitation[];
   levelHistory: Persisted<LevelHistoryState>;
@@ -57,6 +59,7 @@ export function createStore(services: ThunkServices, cache: CacheStorage): AppSt
     queue: reduceQueue,
     invitations: invitationsSlice.reducer,
     syncStatus: statusSlice.reducer,
+    alerts: alertsSlice.reducer,
     autoRead: autoReadSlice.reducer,
     preferences: cache.persistSlice('preferences', preferencesSlice.reducer),
     clock: cache.persistSlice('clock', clockSlice.reducer),

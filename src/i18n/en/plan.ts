@@ -1,1 +1,55 @@
-export const plan = {} as const;
+export const plan = {
+  pro: 'Tonerly Pro',
+  proBadge: 'Pro',
+  restore: 'Restore purchases',
+  settings: {
+    label: 'Plan',
+    free: 'Free plan',
+    freeOwner: 'One printer. Get Pro for more.',
+    freeMember: 'One printer. The owner can get Pro.',
+  },
+  status: {
+    active: 'Active',
+    activeUntil: 'Active until {{date}}',
+    lapsed: 'Pro ended on {{date}}',
+  },
+  paywall: {
+    subtitle: 'One subscription for your whole team',
+    headline: 'Hear about it before it runs out',
+    printerLimitHeadline: 'Add every printer you have',
+    example: {title: 'Cyan is low', body: '15% left · Order W2031A', label: 'Example'},
+    lapsed: 'Your printers and history are still here. Renew to get the rest back.',
+    active: 'Your workspace has Pro',
+    manage: 'A subscription is changed or cancelled in the store account that bought it.',
+    askOwner: 'Ask the owner to get Pro',
+    askOwnerMessage: 'Only {{email}} can buy it for this workspace. It then covers you too.',
+    plans: 'Choose a plan',
+    monthly: 'Monthly',
+    yearly: 'Yearly',
+    price: {monthly: '{{price}} a month', yearly: '{{price}} a year'},
+    perMonth: 'Works out at {{price}} a month',
+    billedMonthly: 'Cancel any month',
+    saving: 'Save {{percent}}%',
+    subscribe: 'Subscribe for {{price}}',
+    renewal:
+      'Renews automatically at {{price}}, charged to your store account, unless you cancel there at least 24 hours before it renews.',
+    terms: 'Terms',
+    privacy: 'Privacy',
+    plansFailed: "Couldn't load the plans",
+    welcome: 'Welcome to Tonerly Pro',
+  },
+  benefits: {
+    printers: {title: 'Unlimited printers', description: 'The free plan has one'},
+    alerts: {title: 'Low-stock alerts', description: 'On your phone and by e-mail'},
+    insights: {title: 'Spend and usage insights', description: 'By month, printer and location'},
+  },
+  result: {
+    active: 'Tonerly Pro is active',
+    pendingTitle: 'Your purchase is safe',
+    pending:
+      "Tonerly couldn't reach its server. Pro turns on as soon as it can, and you won't be charged again.",
+    notFound: 'This store account has no Tonerly Pro subscription to restore.',
+    expired: 'This subscription has ended.',
+    offline: "Buying and restoring need a connection. Try again when you're online.",
+  },
+} as const;

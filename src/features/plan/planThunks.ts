@@ -1,0 +1,96 @@
+import {i18n} from '../../i18n/i18n';
+import type {Entitlement} from '../../platform/billingTypes';
+import {isRejection} from '../../services/api/errors';
+import type {AppThunk} from '../../store';
+import {getErrorMessage} from '../validation/getErrorMessage';
+import {selectIsOwner, selectIsPro} from '../workspace/workspaceSelectors';
+
+/** `pending`: the store has completed the purchase, and the server has not confirmed it yet. */
+export type PlanResult =
+  {outcome: 'active' | 'pending' | 'cancelled'} | {outcome: 'failed'; message: string};
+
+type PlanThunk = AppThunk<Promise<PlanResult>>;
+
+/** `Billing` rejects with an `Error` whose message is written for users. */
+export function getBillingErrorMessage(error: unknown): string {
+  return error instanceof Error && error.message ? error.message : getErrorMessage(error);
+}
+
+function createFailure(message: string): PlanResult {
+  return {outcome: 'failed', message};
+}
+
+function checkConnection(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, {platform, sync}) =>
+    (await platform.network.getStatus()).isConnected && sync.syncNow();
+}
+
+/** Sends the receipt to the server and pulls the resulting plan. Never rejects. */
+export function deliverEntitlement({receipt}: Entitlement): PlanThunk {
+  return async (_dispatch, getState, {api, sync}) => {
+    try {
+      await api.submitReceipt(receipt);
+    } catch (error) {
+      if (isRejection(error)) {
+        return createFailure(error.message);
+      }
+      // A failed sync marks the app offline, and the reconnection then repeats the delivery.
+      sync.syncNow();
+      return {outcome: 'pending'};
+    }
+    const isSynced = await sync.syncNow();
+    if (selectIsPro(getState())) {
+      return {outcome: 'active'};
+    }
+    return isSynced ? createFailure(i18n.t('plan:result.expired')) : {outcome: 'pending'};
+  };
+}
+
+/** Pulls the plan, after the owner's phone has delivered any renewal. Never rejects. */
+export function refreshPlan(): AppThunk {
+  return async (dispatch, getState, {platform, sync}) => {
+    const entitlement = selectIsOwner(getState())
+      ? await platform.billing.currentEntitlement().catch(() => null)
+      : null;
+    if (entitlement) {
+      await dispatch(deliverEntitlement(entitlement));
+    }
+    await sync.syncNow();
+  };
+}
+
+export function purchasePlan(planId: string): PlanThunk {
+  return async (dispatch, getState, {platform}) => {
+    if (!(await dispatch(checkConnection()))) {
+      return createFailure(i18n.t('plan:result.offline'));
+    }
+    // The pull may have delivered a purchase from another phone, which must not be paid twice.
+    if (selectIsPro(getState())) {
+      return {outcome: 'active'};
+    }
+    try {
+      const purchase = await platform.billing.purchase(planId);
+      return purchase.outcome === 'purchased'
+        ? dispatch(deliverEntitlement(purchase.entitlement))
+        : purchase;
+    } catch (error) {
+      return createFailure(getBillingErrorMessage(error));
+    }
+  };
+}
+
+export function restorePurchases(): PlanThunk {
+  return async (dispatch, _getState, {platform}) => {
+    if (!(await dispatch(checkConnection()))) {
+      return createFailure(i18n.t('plan:result.offline'));
+    }
+    try {
+      const entitlement = await platform.billing.restore();
+      return entitlement
+        ? dispatch(deliverEntitlement(entitlement))
+        : createFailure(i18n.t('plan:result.notFound'));
+    } catch (error) {
+      return createFailure(getBillingErrorMessage(error));
+    }
+  };
+}
