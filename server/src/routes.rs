@@ -3,6 +3,7 @@
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::{auth, health};
+use crate::{cartridges, level_events, printers, replacements, stock, sync};
 
 pub fn register_routes(config: &mut ServiceConfig) {
     register_account_routes(config);
@@ -17,5 +18,25 @@ fn register_account_routes(config: &mut ServiceConfig) {
 }
 
 fn register_inventory_routes(config: &mut ServiceConfig) {
-    config.service(health::check_health);
+    config
+        .service(sync::pull_changes)
+        .service(level_events::routes::append_level_events)
+        .service(level_events::routes::list_level_events)
+        .service(printers::routes::list_printers)
+        .service(printers::routes::create_printer)
+        .service(printers::routes::update_printer)
+        .service(printers::routes::delete_printer)
+        .service(printers::imports::import_printers)
+        .service(printers::reads::record_printer_reads)
+        .service(cartridges::routes::create_cartridge)
+        .service(cartridges::routes::update_cartridge)
+        .service(cartridges::routes::delete_cartridge)
+        .service(replacements::routes::create_replacement)
+        .service(replacements::routes::update_replacement)
+        .service(replacements::routes::delete_replacement)
+        .service(stock::routes::append_stock_movements)
+        .service(stock::routes::create_order_lines)
+        .service(stock::routes::cancel_order_line)
+        .service(stock::routes::set_part_minimum)
+        .service(health::check_health);
 }

@@ -5,7 +5,7 @@ use std::{io, net::TcpListener, process::ExitCode, time::Duration};
 use actix_web::{
     App, HttpServer,
     dev::Server,
-    middleware::{ErrorHandlers, from_fn},
+    middleware::{DefaultHeaders, ErrorHandlers, from_fn},
     web::{self, Data},
 };
 use utoipa_actix_web::AppExt;
@@ -72,6 +72,12 @@ pub fn start_server(
             .into_app()
             .default_service(web::to(fallback::reject_unmatched_request))
             .wrap(ErrorHandlers::new().default_handler(fallback::convert_to_json))
+            // A phone's HTTP cache would store responses outside the app's encrypted storage.
+            .wrap(
+                DefaultHeaders::new()
+                    .add(("Cache-Control", "no-store"))
+                    .add(("X-Content-Type-Options", "nosniff")),
+            )
             .wrap(from_fn(log_request))
     })
     .workers(worker_count)

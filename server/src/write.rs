@@ -10,7 +10,6 @@ use diesel::{
     result::{DatabaseErrorKind, Error as DieselError},
 };
 use serde::Serialize;
-use sha2::{Digest, Sha256};
 use utoipa::ToSchema;
 
 use crate::{
@@ -111,21 +110,6 @@ impl FromRequest for Writer {
 }
 
 impl Writer {
-    /// Binds the idempotency key to the items of an array. A client may retry a batch with further
-    /// items under the same key, and those must not be skipped.
-    #[must_use]
-    pub fn for_items(mut self, item_ids: impl Iterator<Item = Id>) -> Self {
-        self.idempotency_key = self.idempotency_key.map(|key| {
-            let digest = item_ids
-                .fold(Sha256::new_with_prefix(key.as_bytes()), |hasher, id| {
-                    hasher.chain_update(id.as_bytes())
-                })
-                .finalize();
-            digest.first_chunk().copied().map_or(key, Id::from_bytes)
-        });
-        self
-    }
-
     /// Runs `operation` under the workspace's lock and commits. An error rolls everything back.
     /// `operation` runs again after a deadlock, and not at all for a repeated idempotency key.
     pub async fn commit(

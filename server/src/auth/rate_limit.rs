@@ -5,7 +5,7 @@ use ipnet::Ipv6Net;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
-const PRUNE_INTERVAL: Duration = Duration::from_secs(60);
+const PRUNE_INTERVAL: Duration = Duration::from_mins(1);
 /// An IPv6 subscriber controls at least a /64, so that prefix counts as one client.
 const IPV6_CLIENT_PREFIX_LENGTH: u8 = 64;
 

@@ -1,5 +1,6 @@
 //! Database access: the pool, transactions and start-up checks.
 
+mod macros;
 mod pool;
 mod setup;
 
@@ -7,10 +8,14 @@ use diesel::{
     prelude::*,
     result::{DatabaseErrorKind, Error as DieselError},
 };
+pub(crate) use macros::{impl_json_sql, insert_rows, upsert_rows};
 pub use pool::Database;
 pub use setup::prepare_database;
 
-use crate::error::{ApiError, ApiResult};
+use crate::{
+    error::{ApiError, ApiResult},
+    values::Id,
+};
 
 const MAX_TRANSACTION_ATTEMPT_COUNT: u32 = 5;
 
@@ -44,4 +49,16 @@ pub fn run_snapshot_read<T>(
     diesel::sql_query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")
         .execute(connection)?;
     connection.transaction(operation)
+}
+
+/// Concatenates the rows that `load_chunk` returns for each statement-sized chunk of `ids`.
+pub fn load_in_chunks<T>(
+    ids: &[Id],
+    mut load_chunk: impl FnMut(&[Id]) -> QueryResult<Vec<T>>,
+) -> QueryResult<Vec<T>> {
+    let mut rows = Vec::new();
+    for chunk in ids.chunks(ROWS_PER_STATEMENT) {
+        rows.append(&mut load_chunk(chunk)?);
+    }
+    Ok(rows)
 }

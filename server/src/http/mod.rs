@@ -1,6 +1,7 @@
 //! HTTP infrastructure that every route shares.
 
 pub mod client_address;
+pub mod compression;
 pub mod fallback;
 pub mod input;
 pub mod openapi;

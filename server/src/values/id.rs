@@ -21,10 +21,6 @@ impl Id {
         Self(Uuid::new_v4())
     }
 
-    pub fn from_bytes(bytes: [u8; 16]) -> Self {
-        Self(Uuid::from_bytes(bytes))
-    }
-
     pub fn as_bytes(&self) -> &[u8; 16] {
         self.0.as_bytes()
     }

@@ -51,6 +51,7 @@ macro_rules! define_integer {
 
 define_integer!(Percent, 0, 100);
 define_integer!(MarkerIndex, 0, 255);
+define_integer!(PageSize, 1, 200);
 define_integer!(OrderQuantity, 1, 9999);
 define_integer!(StockCount, 0, 9999);
 define_integer!(StockChange, -9999, 9999);

@@ -15,7 +15,7 @@ pub use date::Date;
 pub use email::Email;
 pub use id::Id;
 pub use instant::Instant;
-pub use integer::{MarkerIndex, OrderQuantity, Percent, StockChange, StockCount};
+pub use integer::{MarkerIndex, OrderQuantity, PageSize, Percent, StockChange, StockCount};
 pub use list::{BoundedList, LIST_LIMIT_MESSAGE};
 pub use money::Money;
 pub use text::{

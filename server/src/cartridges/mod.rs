@@ -1,0 +1,8 @@
+mod alerts;
+pub mod batch;
+pub mod inputs;
+pub mod models;
+pub mod queries;
+pub mod routes;
+pub mod rules;
+pub mod usage;

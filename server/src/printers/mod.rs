@@ -1,0 +1,5 @@
+pub mod imports;
+pub mod models;
+mod queries;
+pub mod reads;
+pub mod routes;
