@@ -6,7 +6,11 @@ import {joinTexts} from '../../utils/joinTexts';
 
 const MAX_LISTED_DROPS = 4;
 
-function getTextValues({name, level_pct, part_number}: Cartridge): Record<string, string | number> {
+function getTextValues({name, level_pct, part_number}: Cartridge): {
+  name: string;
+  level: number;
+  partNumber: string;
+} {
   return {name, level: level_pct, partNumber: part_number};
 }
 

@@ -14,6 +14,6 @@ export function selectPlanStatus(state: RootState): PlanStatus {
   return state.records.workspace?.plan === 'pro' ? 'lapsed' : 'free';
 }
 
-export function selectOwnerEmail(state: RootState): string | undefined {
-  return selectMembers(state).find(({role}) => role === 'owner')?.email;
+export function selectOwnerEmail(state: RootState): string {
+  return selectMembers(state).find(({role}) => role === 'owner')?.email ?? '';
 }

@@ -1,3 +1,5 @@
+import {MonthDetailScreen} from '../../screens/insights/MonthDetailScreen';
+import {PaywallScreen} from '../../screens/plan/PaywallScreen';
 import type {ScreenList} from './screenList';
 
 /** The route to open after a purchase. */
@@ -9,4 +11,7 @@ export type PlanParams = {
   MonthDetail: {month: string};
 };
 
-export const planScreens: ScreenList<PlanParams> = {};
+export const planScreens: ScreenList<PlanParams> = {
+  Paywall: PaywallScreen,
+  MonthDetail: MonthDetailScreen,
+};

@@ -6,21 +6,17 @@ import {ListRow} from '../../components/ListRow';
 import {SwitchRow} from '../../components/SwitchRow';
 import {selectAreEmailAlertsEnabled} from '../../features/alerts/alertSelectors';
 import {setEmailAlerts, setPhoneAlerts} from '../../features/alerts/alertThunks';
-import {selectHasWorkspace, selectIsPro} from '../../features/workspace/workspaceSelectors';
+import {selectIsPro} from '../../features/workspace/workspaceSelectors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDispatchWithToast} from '../../hooks/useDispatchWithToast';
 import {useAppSelector} from '../../hooks/useStore';
 import {PermissionBanner} from './PermissionBanner';
 
-export function AlertSettings(): ReactElement | null {
+export function AlertSettings(): ReactElement {
   const {t} = useTranslation('alerts');
   const dispatchWithToast = useDispatchWithToast();
-  const hasWorkspace = useAppSelector(selectHasWorkspace);
   const isPro = useAppSelector(selectIsPro);
   const isEnabled = useAppSelector(state => state.preferences.areAlertsEnabled);
-  if (!hasWorkspace) {
-    return null;
-  }
   if (!isPro) {
     return <LockedAlertSettings />;
   }

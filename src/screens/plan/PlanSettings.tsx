@@ -6,22 +6,18 @@ import {useToast} from '../../components/Toast';
 import {requestPermission} from '../../features/alerts/alertThunks';
 import {selectPlanStatus} from '../../features/plan/planSelectors';
 import {restorePurchases} from '../../features/plan/planThunks';
-import {selectHasWorkspace, selectIsOwner} from '../../features/workspace/workspaceSelectors';
+import {selectIsOwner} from '../../features/workspace/workspaceSelectors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDispatchWithToast} from '../../hooks/useDispatchWithToast';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {usePlanSummary} from './usePlanSummary';
 
-export function PlanSettings(): ReactElement | null {
+export function PlanSettings(): ReactElement {
   const {t} = useTranslation('plan');
   const navigation = useAppNavigation();
-  const hasWorkspace = useAppSelector(selectHasWorkspace);
   const isOwner = useAppSelector(selectIsOwner);
   const status = useAppSelector(selectPlanStatus);
   const summary = usePlanSummary();
-  if (!hasWorkspace) {
-    return null;
-  }
   return (
     <ListGroup label={t('settings.label')}>
       <ListRow

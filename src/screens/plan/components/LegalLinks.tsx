@@ -1,0 +1,28 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {useLegalLinks} from '../../../hooks/useLegalLinks';
+import {spacing} from '../../../theme/tokens';
+
+/** A row of `children` and the links to the terms and the privacy policy. */
+export function LegalLinks({children}: {children?: ReactNode}): ReactElement {
+  const {t} = useTranslation('plan');
+  const {openTerms, openPrivacy} = useLegalLinks();
+  return (
+    <View style={styles.row}>
+      {children}
+      <Button variant="text" size="compact" label={t('paywall.terms')} onPress={openTerms} />
+      <Button variant="text" size="compact" label={t('paywall.privacy')} onPress={openPrivacy} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+  },
+});
