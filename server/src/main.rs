@@ -2,11 +2,13 @@ use std::process::ExitCode;
 
 use clap::{Parser, Subcommand};
 use tonerly_server::{
-    config::{Config, read_environment_variable},
+    config::{Config, DatabaseConfig, read_environment_variable},
+    db::connect_to_database,
     error::StartupError,
     http::{openapi::render_document, request_log::init_logging},
     server::{report_exit, serve},
     state::AppState,
+    sync::reset_cursors,
 };
 
 /// The API server of Tonerly. It is configured through environment variables.
@@ -23,6 +25,8 @@ enum Command {
     Serve,
     /// Print the OpenAPI document
     Openapi,
+    /// Make every phone download its workspace again; run it after restoring a backup
+    ResetCursors,
 }
 
 async fn run_command(command: Command) -> Result<(), StartupError> {
@@ -30,6 +34,12 @@ async fn run_command(command: Command) -> Result<(), StartupError> {
         Command::Serve => {
             init_logging("info,actix_server=warn");
             serve(AppState::new(Config::load(&read_environment_variable)?)?).await
+        }
+        Command::ResetCursors => {
+            let config = DatabaseConfig::load(&read_environment_variable)?;
+            let workspace_count = reset_cursors(&mut connect_to_database(&config)?)?;
+            println!("Reset the sync cursors of {workspace_count} workspaces.");
+            Ok(())
         }
         Command::Openapi => {
             print!("{}", render_document());

@@ -18,6 +18,8 @@ const MIN_DAY_COUNT: f64 = 3.0;
 const STEP_PCT: f64 = 10.0;
 /// A level that is changed again within this time was a mistake.
 const CORRECTION_WINDOW: TimeDelta = TimeDelta::hours(1);
+/// A drop that is undone within this time was a mistake, too.
+const UNDO_WINDOW: TimeDelta = TimeDelta::days(7);
 /// A rise to this level is a refill, even when the level before the last drop was as high.
 const NEW_CARTRIDGE_PCT: i32 = 95;
 /// A drop of more than `JUMP_PCT` within `JUMP_DAY_COUNT` days corrects a wrong level; it is not usage.
@@ -153,13 +155,147 @@ impl UsageState {
     }
 
     fn is_corrected_by(&self, reading: Reading) -> bool {
-        let is_immediate =
-            reading.first_at - self.current.first_at < CORRECTION_WINDOW.num_milliseconds();
+        let elapsed = TimeDelta::milliseconds(reading.first_at - self.current.first_at);
         let undoes_last_drop = self.previous.is_some_and(|previous| {
-            self.current.level < reading.level
-                && reading.level <= previous.level
+            (self.current.level..=previous.level).contains(&reading.level)
                 && reading.level < NEW_CARTRIDGE_PCT
         });
-        is_immediate || undoes_last_drop
+        elapsed < CORRECTION_WINDOW || (undoes_last_drop && elapsed < UNDO_WINDOW)
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const MINUTE: f64 = 1.0 / 1440.0;
+
+    fn convert_day(day: f64) -> Instant {
+        let elapsed =
+            TimeDelta::from_std(std::time::Duration::from_secs_f64(day * 86_400.0)).unwrap();
+        Instant::from_milliseconds(0) + elapsed
+    }
+
+    /// `readings` are pairs of day and level, after a level of 100 on day 0.
+    fn build_state(readings: &[(f64, i32)]) -> UsageState {
+        let mut state = UsageState::new(Percent::FULL, convert_day(0.0));
+        record_readings(&mut state, readings);
+        state
+    }
+
+    fn record_readings(state: &mut UsageState, readings: &[(f64, i32)]) {
+        for &(day, level) in readings {
+            state.record_level(Percent::clamp_from(level), convert_day(day));
+        }
+    }
+
+    fn estimate_rate(readings: &[(f64, i32)]) -> Option<f64> {
+        build_state(readings).estimate_rate()
+    }
+
+    #[test]
+    fn steady_usage_gives_its_rate() {
+        assert_eq!(estimate_rate(&[(5.0, 90), (20.0, 60)]), Some(2.0));
+    }
+
+    #[test]
+    fn single_step_gives_no_rate() {
+        assert_eq!(estimate_rate(&[(30.0, 90)]), None);
+    }
+
+    #[test]
+    fn two_days_of_history_give_no_rate() {
+        assert_eq!(estimate_rate(&[(1.0, 90), (2.0, 80)]), None);
+    }
+
+    #[test]
+    fn daily_readings_in_steps_give_the_same_rate_throughout_a_step() {
+        let readings: Vec<_> = (1..40)
+            .map(|day| (f64::from(day), 100 - day / 10 * 10))
+            .collect();
+        for reading_count in 30..40 {
+            assert_eq!(estimate_rate(&readings[..reading_count]), Some(1.0));
+        }
+    }
+
+    #[test]
+    fn level_that_stays_unchanged_lowers_the_rate() {
+        assert_eq!(estimate_rate(&[(10.0, 80), (60.0, 80)]), Some(0.5));
+    }
+
+    #[test]
+    fn time_spent_empty_is_not_usage_time() {
+        assert_eq!(estimate_rate(&[(50.0, 0), (200.0, 0)]), Some(2.0));
+    }
+
+    #[test]
+    fn mistaken_drop_that_is_corrected_leaves_no_trace() {
+        assert_eq!(
+            estimate_rate(&[(10.0, 80), (20.0 - MINUTE, 6), (20.0, 60)]),
+            Some(2.0)
+        );
+    }
+
+    #[test]
+    fn mistaken_rise_that_is_corrected_is_not_a_refill() {
+        assert_eq!(
+            estimate_rate(&[(10.0, 80), (20.0 - MINUTE, 100), (20.0, 60)]),
+            Some(2.0)
+        );
+    }
+
+    #[test]
+    fn mistaken_drop_is_also_corrected_days_later() {
+        assert_eq!(
+            estimate_rate(&[(10.0, 80), (17.0, 6), (20.0, 60)]),
+            Some(2.0)
+        );
+    }
+
+    #[test]
+    fn first_real_level_after_a_default_of_100_is_not_usage() {
+        assert_eq!(estimate_rate(&[(1.0, 50), (11.0, 30)]), Some(2.0));
+    }
+
+    #[test]
+    fn unlogged_refill_is_omitted() {
+        assert_eq!(
+            estimate_rate(&[(45.0, 10), (70.0, 100), (80.0, 80)]),
+            Some(2.0)
+        );
+    }
+
+    #[test]
+    fn refill_that_is_read_weeks_later_is_not_a_correction() {
+        assert_eq!(
+            estimate_rate(&[(5.0, 90), (45.0, 10), (65.0, 80)]),
+            Some(2.0)
+        );
+    }
+
+    #[test]
+    fn gap_that_may_hide_a_refill_is_omitted() {
+        assert_eq!(estimate_rate(&[(20.0, 60), (75.0, 50)]), Some(2.0));
+    }
+
+    #[test]
+    fn repeated_gaps_replace_an_outdated_rate() {
+        assert_eq!(
+            estimate_rate(&[(10.0, 80), (110.0, 70), (210.0, 60)]),
+            Some(0.185)
+        );
+    }
+
+    #[test]
+    fn new_cycle_starts_with_the_earlier_rate_and_moves_towards_its_own() {
+        let mut state = build_state(&[(40.0, 20)]);
+        state.record_replacement(convert_day(50.0));
+        assert_eq!(state.estimate_rate(), Some(2.0));
+        record_readings(&mut state, &[(70.0, 20)]);
+        assert!(
+            state
+                .estimate_rate()
+                .is_some_and(|rate| rate > 2.9 && rate < 4.0)
+        );
     }
 }

@@ -10,7 +10,7 @@ use diesel::{
 };
 pub(crate) use macros::{impl_json_sql, insert_rows, upsert_rows};
 pub use pool::Database;
-pub use setup::prepare_database;
+pub use setup::{connect_to_database, prepare_database};
 
 use crate::{
     error::{ApiError, ApiResult},

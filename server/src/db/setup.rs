@@ -21,9 +21,14 @@ const IS_MYSQL_ENCRYPTED: &str = "\
         AND table_type = 'BASE TABLE' AND create_options NOT LIKE '%ENCRYPTION=_Y_%')";
 const IS_MARIADB_ENCRYPTED: &str = "@@innodb_encrypt_tables IN ('ON', 'FORCE')";
 
+/// Opens a connection outside the pool, for start-up and operator commands.
+pub fn connect_to_database(config: &DatabaseConfig) -> ConnectionResult<MysqlConnection> {
+    MysqlConnection::establish(config.url.expose_secret())
+}
+
 /// Refuses an unencrypted database, then applies the pending migrations.
 pub fn prepare_database(config: &DatabaseConfig) -> Result<(), StartupError> {
-    let mut connection = MysqlConnection::establish(config.url.expose_secret())?;
+    let mut connection = connect_to_database(config)?;
     if !config.is_volume_encrypted && !is_encrypted(&mut connection)? {
         return Err(StartupError::for_variable(
             "DATABASE_URL",

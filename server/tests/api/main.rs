@@ -11,5 +11,17 @@
 
 mod support;
 
+mod cartridge_rules;
+mod cartridges;
 mod contract;
+mod database;
+mod isolation;
+mod level_events;
+mod limits;
+mod printer_reads;
+mod printers;
+mod replacements;
 mod sign_in;
+mod stock;
+mod sync;
+mod validation;

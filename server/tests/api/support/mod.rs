@@ -1,4 +1,6 @@
 pub mod client;
 pub mod database;
+pub mod inventory;
 pub mod server;
 pub mod smtp_sink;
+pub mod tcp_proxy;
