@@ -1,3 +1,4 @@
+import {ImportExportScreen} from '../../screens/transfer/ImportExportScreen';
 import type {ScreenList} from './screenList';
 
 export type TransferParams = {
@@ -5,4 +6,4 @@ export type TransferParams = {
   Import: undefined;
 };
 
-export const transferScreens: ScreenList<TransferParams> = {};
+export const transferScreens: ScreenList<TransferParams> = {ImportExport: ImportExportScreen};
