@@ -1,6 +1,7 @@
 import {i18n} from '../../i18n/i18n';
 import type {Marker, PrinterReading} from '../../platform/printerTypes';
 import {isCartridge} from '../../services/printer/markers/createMarkers';
+import {joinTexts} from '../../utils/joinTexts';
 import {MAX_CARTRIDGE_NAME_LENGTH} from '../cartridges/cartridgeSchema';
 
 type DeviceNames = Pick<PrinterReading, 'brand' | 'model'>;
@@ -13,7 +14,7 @@ export function getBareModel({brand, model}: DeviceNames): string | null {
 
 /** "Kyocera ECOSYS M5526cdw", or the empty string when the printer names neither. */
 export function getDeviceName(names: DeviceNames): string {
-  return [names.brand, getBareModel(names)].filter(Boolean).join(' ');
+  return joinTexts([names.brand, getBareModel(names)], ' ');
 }
 
 function getGenericLabel(marker: Marker): string {

@@ -20,7 +20,6 @@ export const printerSetup = {
   saved: 'Saved {{name}}',
   needsPro: 'The free plan has one printer. Adding this one needs Tonerly Pro.',
   workspaceFull: 'A workspace holds at most {{limit}} printers.',
-  deleted: {title: 'This printer was deleted', message: 'Someone on your team removed it.'},
   findCard: {
     title: 'Is your printer on Wi-Fi?',
     message: 'Tonerly finds it and fills in its cartridges and levels.',

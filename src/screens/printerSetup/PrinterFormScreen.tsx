@@ -1,12 +1,10 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {ScrollScreen} from '../../components/Screen';
 import {selectPrinter} from '../../features/printers/printerSelectors';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
 import type {DiscoveredPrinter} from '../../platform/printerTypes';
+import {MissingRecordScreen} from '../printer/MissingRecordScreen';
 import {PrinterForm} from './components/PrinterForm';
 
 export type PrinterFormParams = {
@@ -21,8 +19,7 @@ export type PrinterFormParams = {
 export function PrinterFormScreen({
   route,
 }: StaticScreenProps<PrinterFormParams | undefined>): ReactElement {
-  const {t} = useTranslation(['printerSetup', 'common']);
-  const navigation = useAppNavigation();
+  const {t} = useTranslation('printerSetup');
   const {
     printerId = '',
     duplicateOfId = '',
@@ -32,16 +29,7 @@ export function PrinterFormScreen({
   const printer = useAppSelector(state => selectPrinter(state, printerId));
   const original = useAppSelector(state => selectPrinter(state, duplicateOfId));
   if (printerId && !printer) {
-    return (
-      <ScrollScreen title={t('title.edit')}>
-        <EmptyState
-          illustration="printer"
-          title={t('deleted.title')}
-          message={t('deleted.message')}
-          action={{label: t('common:tabs.Dashboard'), onPress: () => navigation.popTo('Tabs')}}
-        />
-      </ScrollScreen>
-    );
+    return <MissingRecordScreen title={t('title.edit')} kind="printer" />;
   }
   return <PrinterForm key={printerId} {...{printer, original, startsAutoRead, discovered}} />;
 }

@@ -110,7 +110,7 @@ export function usePrinterForm({
           test.status === 'passed' ? test.reading.protocol : printer?.read_protocol,
       });
     } else {
-      void formik.setFieldTouched('ip_address');
+      void formik.validateForm();
     }
   }
 

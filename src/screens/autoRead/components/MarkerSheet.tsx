@@ -13,6 +13,7 @@ import {formatMarkerLevel, getMarkerLabels} from '../../../features/autoRead/des
 import type {ReadBlocker} from '../../../features/autoRead/localNetwork';
 import type {Marker} from '../../../platform/printerTypes';
 import type {Printer} from '../../../services/api/types';
+import {joinTexts} from '../../../utils/joinTexts';
 import {BlockerBanner} from '../BlockerBanner';
 
 interface MarkerSheetProps {
@@ -99,7 +100,7 @@ function MarkerOption({level, isSelected, onPress, ...content}: MarkerOptionProp
   return (
     <Touchable
       role="radio"
-      aria-label={[content.title, level].filter(Boolean).join(', ')}
+      aria-label={joinTexts([content.title, level], ', ')}
       aria-checked={isSelected}
       onPress={onPress}
       style={rowStyles.row}>

@@ -35,9 +35,9 @@ export function ConnectionCard({
   onTargetChange,
 }: ConnectionCardProps): ReactElement {
   const {t} = useTranslation('printerSetup');
-  const {values, touched, errors, isSubmitting, setFieldValue} =
-    useFormikContext<PrinterFormValues>();
+  const {values, errors, isSubmitting, setFieldValue} = useFormikContext<PrinterFormValues>();
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(values.snmp_community !== '');
+  const [wasTestRequested, setWasTestRequested] = useState(false);
   const address = parseConnection(values)?.ip_address;
   const addressOwner = useAppSelector(state =>
     selectReadablePrinters(state).find(
@@ -70,7 +70,7 @@ export function ConnectionCard({
             label={t('connection.address')}
             placeholder={t('connection.addressPlaceholder')}
             hint={getAddressHint()}
-            error={touched.ip_address ? errors.ip_address : undefined}
+            {...(wasTestRequested && {error: errors.ip_address})}
             keyboardType="decimal-pad"
             autoCorrect={false}
             onChangeText={onTargetChange}
@@ -81,7 +81,10 @@ export function ConnectionCard({
                 label={t('connection.test')}
                 isDisabled={isTesting}
                 style={styles.testButton}
-                onPress={onTest}
+                onPress={() => {
+                  setWasTestRequested(true);
+                  onTest();
+                }}
               />
             }
           />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ListRow} from '../../../components/ListRow';
 import type {DiscoveryEntry} from '../../../features/printerSetup/classifyDiscovered';
+import {joinTexts} from '../../../utils/joinTexts';
 
 export function DiscoveryRow({
   entry,
@@ -38,7 +39,7 @@ export function DiscoveryRow({
       icon={entry.printer ? 'printer-check' : 'printer'}
       tone={entry.printer ? 'ok' : 'accent'}
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinTexts(details)}
       onPress={onPress}
     />
   );

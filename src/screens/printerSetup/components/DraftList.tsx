@@ -10,6 +10,7 @@ import type {CartridgeDraft} from '../../../features/printerSetup/cartridgeDraft
 import type {PrinterFormValues} from '../../../features/printerSetup/printerFormValues';
 import type {Marker} from '../../../platform/printerTypes';
 import {MIN_TARGET_SIZE, spacing} from '../../../theme/tokens';
+import {joinTexts} from '../../../utils/joinTexts';
 import {SupplySummary} from './SupplySummary';
 
 function hasPartNumberField({isSelected, partNumberSource}: CartridgeDraft): boolean {
@@ -23,7 +24,7 @@ export function DraftList({markers = []}: {markers?: Marker[]}): ReactElement {
   const {drafts} = values;
 
   function renderDraft(draft: CartridgeDraft, index: number): ReactElement {
-    const {name, color, supply_type, isSelected, suggestedFrom} = draft;
+    const {name, color, supply_type, isSelected, suggestedFrom = ''} = draft;
     const marker: Marker | undefined = markers[draft.marker_index ?? -1];
     const hasField = hasPartNumberField(draft);
     const partNumber = hasField ? undefined : draft.part_number;
@@ -33,7 +34,7 @@ export function DraftList({markers = []}: {markers?: Marker[]}): ReactElement {
     return (
       <View key={index} style={styles.draft}>
         <Checkbox
-          label={[name, partNumber, marker && formatMarkerLevel(marker)].filter(Boolean).join(', ')}
+          label={joinTexts([name, partNumber, marker && formatMarkerLevel(marker)], ', ')}
           isChecked={isSelected}
           onChange={isChecked => setFieldValue(`drafts.${index}.isSelected`, isChecked)}>
           <SupplySummary {...{name, partNumber, marker, color}} supplyType={supply_type} />

@@ -17,6 +17,7 @@ import type {PrinterReading} from '../../../platform/printerTypes';
 import type {Printer} from '../../../services/api/types';
 import {isCartridge} from '../../../services/printer/markers/createMarkers';
 import {MIN_TARGET_SIZE, spacing} from '../../../theme/tokens';
+import {joinTexts} from '../../../utils/joinTexts';
 import {DraftList} from './DraftList';
 import {SupplySummary} from './SupplySummary';
 
@@ -44,12 +45,10 @@ export function ReadingCard({reading, printer}: ReadingCardProps): ReactElement 
           icon="check-circle-outline"
           tone="ok"
           title={getDeviceName(reading) || t('result.unnamed')}
-          subtitle={[
+          subtitle={joinTexts([
             t('result.found', {count: cartridgeCount}),
             otherCount > 0 && t('result.others', {count: otherCount}),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          ])}
         />
       </View>
       {printer && isOtherDevice(printer, reading) && (
