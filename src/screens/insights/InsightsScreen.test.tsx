@@ -54,6 +54,12 @@ describe('Insights', () => {
     expect(screen.getByDisplayValue('Invoice pending')).toBeVisible();
   });
 
+  test('opens the export sheet from the header', async () => {
+    await renderInsights([{}]);
+    fireEvent.press(getButton('Export replacements'));
+    expect(await screen.findByRole('button', {name: 'Close'})).toBeOnTheScreen();
+  });
+
   test('says what to do when nothing is logged', async () => {
     await renderInsights([]);
     expect(screen.getByText('No replacements yet')).toBeVisible();

@@ -18,6 +18,7 @@ import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {useAppSelector} from '../../hooks/useStore';
 import {WorkspacePending} from '../startup/WorkspacePending';
 import {buildSectionRows, RowList} from '../stock/components/RowList';
+import {ExportSheet} from '../transfer/ExportSheet';
 import {IntervalRow} from './components/IntervalRow';
 import {LockedInsights} from './components/LockedInsights';
 import {MissingCostButton} from './components/MissingCostButton';
@@ -103,6 +104,7 @@ function InsightsReport(): ReactElement {
           renderItem: interval => <CartridgeInterval {...interval} />,
         })}
       />
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
     </Screen>
   );
 }
