@@ -1,8 +1,11 @@
-//! The development entry point: the same server, with a default for every variable.
+//! The development entry point: the same server, with a default for every variable and a fake store.
+
+mod fake_receipts;
 
 use std::process::ExitCode;
 
 use diesel::{connection::SimpleConnection, prelude::*};
+use fake_receipts::FakeReceiptVerifier;
 use secrecy::ExposeSecret;
 use tonerly_server::{
     config::{Config, DatabaseConfig, read_environment_variable},
@@ -22,7 +25,9 @@ fn get_default_value(variable: &str) -> Option<&'static str> {
         "PUBLIC_URL" => "http://127.0.0.1:8080",
         "JWT_SECRET" => "development-only-secret-that-protects-nothing",
         // All development and test traffic comes from one client.
-        "CODES_PER_ADDRESS_PER_HOUR" => "10000",
+        "CODES_PER_ADDRESS_PER_HOUR"
+        | "INVITATIONS_PER_ADDRESS_PER_HOUR"
+        | "INVITATIONS_PER_OWNER_PER_HOUR" => "10000",
         "SIGN_IN_REQUESTS_PER_CLIENT_PER_HOUR" => "1000000",
         _ => return None,
     })
@@ -48,7 +53,7 @@ async fn run_dev_server() -> Result<(), StartupError> {
             .or_else(|| get_default_value(variable).map(str::to_owned))
     })?;
     create_missing_database(&config.database)?;
-    serve(AppState::new(config)?).await
+    serve(AppState::new(config, FakeReceiptVerifier)?).await
 }
 
 #[actix_web::main]

@@ -5,6 +5,7 @@ use std::{
     net::IpAddr,
     num::{NonZeroU16, NonZeroU32},
     str::FromStr,
+    time::Duration,
 };
 
 use ipnet::IpNet;
@@ -46,6 +47,9 @@ pub struct Config {
     pub trusted_proxies: Vec<IpNet>,
     pub codes_per_address_per_hour: NonZeroU16,
     pub sign_in_requests_per_client_per_hour: NonZeroU32,
+    pub invitations_per_address_per_hour: NonZeroU16,
+    pub invitations_per_owner_per_hour: NonZeroU16,
+    pub heartbeat_interval: Duration,
 }
 
 impl DatabaseConfig {
@@ -86,6 +90,24 @@ impl Config {
                 Some("120"),
                 parse_value,
             )?,
+            invitations_per_address_per_hour: read_variable(
+                source,
+                "INVITATIONS_PER_ADDRESS_PER_HOUR",
+                Some("3"),
+                parse_value,
+            )?,
+            invitations_per_owner_per_hour: read_variable(
+                source,
+                "INVITATIONS_PER_OWNER_PER_HOUR",
+                Some("50"),
+                parse_value,
+            )?,
+            heartbeat_interval: read_variable(
+                source,
+                "HEARTBEAT_SECONDS",
+                Some("20"),
+                parse_heartbeat_interval,
+            )?,
         })
     }
 }
@@ -104,6 +126,14 @@ fn read_variable<T>(
 
 fn parse_value<T: FromStr<Err: Display>>(text: &str) -> Result<T, String> {
     text.parse().map_err(|error| format!("is invalid: {error}"))
+}
+
+/// The app reconnects when heartbeats are much rarer than the default, so only shorter intervals are valid.
+fn parse_heartbeat_interval(text: &str) -> Result<Duration, String> {
+    match parse_value(text)? {
+        second_count @ 1..=20 => Ok(Duration::from_secs(second_count)),
+        _ => Err("must be between 1 and 20".to_owned()),
+    }
 }
 
 fn parse_secret(text: &str) -> Result<SecretString, String> {

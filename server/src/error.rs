@@ -196,6 +196,9 @@ pub enum StartupError {
         address: String,
         source: std::io::Error,
     },
+    /// A subcommand could not do its work.
+    #[error("{0}")]
+    Command(String),
     #[error(transparent)]
     Io(#[from] std::io::Error),
 }

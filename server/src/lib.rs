@@ -1,5 +1,6 @@
 //! The API server of Tonerly.
 
+pub mod account;
 pub mod auth;
 pub mod cartridges;
 pub mod config;
@@ -8,10 +9,15 @@ pub mod error;
 pub mod field_timestamps;
 pub mod health;
 pub mod http;
+pub mod invitations;
+pub mod jobs;
 pub mod level_events;
+pub mod live;
 pub mod mail;
 pub mod members;
+pub mod plan;
 pub mod printers;
+pub mod rate_limits;
 pub mod records;
 pub mod replacements;
 pub mod routes;
@@ -21,6 +27,7 @@ pub mod state;
 pub mod stock;
 pub mod sync;
 pub mod tombstones;
+pub mod users;
 pub mod values;
 pub mod workspace;
 pub mod write;

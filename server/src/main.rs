@@ -6,6 +6,10 @@ use tonerly_server::{
     db::connect_to_database,
     error::StartupError,
     http::{openapi::render_document, request_log::init_logging},
+    plan::{
+        operator::{PlanChange, set_plan},
+        receipts::UnboundReceiptVerifier,
+    },
     server::{report_exit, serve},
     state::AppState,
     sync::reset_cursors,
@@ -23,6 +27,8 @@ struct Arguments {
 enum Command {
     /// Migrate the database and serve the API (the default)
     Serve,
+    /// Set the plan of a workspace, without a purchase
+    SetPlan(PlanChange),
     /// Print the OpenAPI document
     Openapi,
     /// Make every phone download its workspace again; run it after restoring a backup
@@ -33,7 +39,13 @@ async fn run_command(command: Command) -> Result<(), StartupError> {
     match command {
         Command::Serve => {
             init_logging("info,actix_server=warn");
-            serve(AppState::new(Config::load(&read_environment_variable)?)?).await
+            let config = Config::load(&read_environment_variable)?;
+            serve(AppState::new(config, UnboundReceiptVerifier)?).await
+        }
+        Command::SetPlan(change) => {
+            let config = DatabaseConfig::load(&read_environment_variable)?;
+            println!("{}", set_plan(&config, change).await?);
+            Ok(())
         }
         Command::ResetCursors => {
             let config = DatabaseConfig::load(&read_environment_variable)?;

@@ -1,9 +1,12 @@
 //! The route table. The OpenAPI document is generated from it.
 
+use actix_web::web;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{auth, health};
-use crate::{cartridges, level_events, printers, replacements, stock, sync};
+use crate::{
+    account, auth, cartridges, health, invitations, level_events, live, members, plan, printers,
+    replacements, stock, sync, workspace,
+};
 
 pub fn register_routes(config: &mut ServiceConfig) {
     register_account_routes(config);
@@ -14,7 +17,20 @@ fn register_account_routes(config: &mut ServiceConfig) {
     config
         .service(auth::routes::request_code)
         .service(auth::routes::verify_code)
-        .service(auth::routes::sign_out);
+        .service(auth::routes::sign_out)
+        .service(account::patch_account)
+        .service(account::delete_account)
+        .service(members::routes::list_members)
+        .service(members::routes::invite_member)
+        .service(members::routes::delete_member)
+        .service(invitations::routes::list_invitations)
+        .service(invitations::routes::accept_invitation)
+        .service(invitations::routes::decline_invitation)
+        .service(workspace::routes::patch_workspace)
+        .service(workspace::routes::delete_workspace)
+        .service(plan::routes::put_entitlement)
+        // OpenAPI cannot describe a WebSocket, and `route` keeps it out of the document.
+        .route("/ws", web::get().to(live::open_socket));
 }
 
 fn register_inventory_routes(config: &mut ServiceConfig) {

@@ -43,6 +43,16 @@ diesel::table! {
 }
 
 diesel::table! {
+    entitlements (id) {
+        #[max_length = 32]
+        id -> Binary,
+        #[max_length = 16]
+        workspace_id -> Binary,
+        expires_at -> Nullable<Datetime>,
+    }
+}
+
+diesel::table! {
     idempotency_keys (workspace_id, id) {
         #[max_length = 16]
         workspace_id -> Binary,
@@ -120,6 +130,16 @@ diesel::table! {
 }
 
 diesel::table! {
+    pending_alerts (workspace_id, cartridge_id) {
+        #[max_length = 16]
+        workspace_id -> Binary,
+        #[max_length = 16]
+        cartridge_id -> Binary,
+        created_at -> Datetime,
+    }
+}
+
+diesel::table! {
     printers (workspace_id, id) {
         #[max_length = 16]
         workspace_id -> Binary,
@@ -150,6 +170,32 @@ diesel::table! {
         #[max_length = 512]
         field_timestamps -> Varchar,
         revision -> Bigint,
+    }
+}
+
+diesel::table! {
+    queued_mails (workspace_id, id) {
+        #[max_length = 16]
+        workspace_id -> Binary,
+        #[max_length = 16]
+        id -> Binary,
+        #[max_length = 16]
+        member_id -> Binary,
+        subject -> Text,
+        body -> Mediumtext,
+        unsubscribe_url -> Nullable<Text>,
+        attempt_count -> Integer,
+        next_attempt_at -> Datetime,
+        created_at -> Datetime,
+    }
+}
+
+diesel::table! {
+    rate_limits (id) {
+        #[max_length = 32]
+        id -> Binary,
+        window_ends_at -> Datetime,
+        request_count -> Integer,
     }
 }
 

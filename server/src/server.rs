@@ -4,7 +4,6 @@ use std::{io, net::TcpListener, process::ExitCode, time::Duration};
 
 use actix_web::{
     App, HttpServer,
-    dev::Server,
     middleware::{DefaultHeaders, ErrorHandlers, from_fn},
     web::{self, Data},
 };
@@ -14,6 +13,7 @@ use crate::{
     db::prepare_database,
     error::StartupError,
     http::{fallback, request_log::log_request},
+    jobs::run_jobs,
     routes::register_routes,
     state::AppState,
 };
@@ -49,12 +49,12 @@ pub async fn serve(state: AppState) -> Result<(), StartupError> {
     Ok(server.await?)
 }
 
-/// Starts the background tasks and returns the HTTP server. Both end after `AppState::begin_shutdown`.
+/// Returns a future that runs the HTTP server and the jobs. Both end after `AppState::begin_shutdown`.
 pub fn start_server(
     state: Data<AppState>,
     listener: TcpListener,
     worker_count: usize,
-) -> io::Result<Server> {
+) -> io::Result<impl Future<Output = io::Result<()>>> {
     let limiter_state = state.clone();
     tokio::spawn(async move {
         tokio::select! {
@@ -64,6 +64,7 @@ pub fn start_server(
     });
 
     let shutdown_state = state.clone();
+    let job_state = state.clone();
     let server = HttpServer::new(move || {
         App::new()
             .into_utoipa_app()
@@ -86,8 +87,15 @@ pub fn start_server(
     .tcp_nodelay(true)
     .shutdown_signal(async move { shutdown_state.wait_for_shutdown().await })
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
-    .listen(listener)?;
-    Ok(server.run())
+    .listen(listener)?
+    .run();
+    Ok(async move {
+        let jobs = async {
+            run_jobs(&job_state).await;
+            Ok(())
+        };
+        tokio::try_join!(server, jobs).map(|_| ())
+    })
 }
 
 #[cfg(unix)]

@@ -6,7 +6,9 @@ use crate::{
     config::Config,
     db::Database,
     error::{ApiError, ApiResult, StartupError},
+    live::RevisionHub,
     mail::Mailer,
+    plan::receipts::ReceiptVerifier,
     values::Id,
 };
 
@@ -17,17 +19,24 @@ pub struct AppState {
     pub mailer: Mailer,
     pub token_keys: TokenKeys,
     pub sign_in_limiter: ClientRateLimiter,
+    pub receipt_verifier: Box<dyn ReceiptVerifier>,
+    pub revision_hub: RevisionHub,
     shutdown_sender: watch::Sender<bool>,
 }
 
 impl AppState {
     /// Requires a running Tokio runtime. Opens no connection.
-    pub fn new(config: Config) -> Result<Self, StartupError> {
+    pub fn new(
+        config: Config,
+        receipt_verifier: impl ReceiptVerifier + 'static,
+    ) -> Result<Self, StartupError> {
         Ok(Self {
             database: Database::new(&config.database),
             mailer: Mailer::new(&config)?,
             token_keys: TokenKeys::new(&config.jwt_secret)?,
             sign_in_limiter: ClientRateLimiter::new(config.sign_in_requests_per_client_per_hour),
+            receipt_verifier: Box::new(receipt_verifier),
+            revision_hub: RevisionHub::default(),
             shutdown_sender: watch::Sender::new(false),
             config,
         })
@@ -40,11 +49,15 @@ impl AppState {
 
     /// The after-commit hook: called once for each committed revision, on the thread that committed it.
     pub fn publish_revision(&self, workspace_id: Id, revision: i64) {
-        tracing::debug!(%workspace_id, revision, "revision committed");
+        self.revision_hub.publish_revision(workspace_id, revision);
     }
 
     pub fn begin_shutdown(&self) {
         self.shutdown_sender.send_replace(true);
+    }
+
+    pub fn is_shutting_down(&self) -> bool {
+        *self.shutdown_sender.borrow()
     }
 
     /// Completes once `begin_shutdown` has been called.

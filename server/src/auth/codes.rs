@@ -6,12 +6,12 @@ use diesel::prelude::*;
 use super::token::TokenKeys;
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
+    rate_limits::{RATE_LIMIT_WINDOW, build_rate_limit_error},
     schema::sign_in_codes,
     values::{Email, Instant, SignInCode},
 };
 
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
-const RATE_LIMIT_WINDOW: TimeDelta = TimeDelta::hours(1);
 const MAX_ATTEMPT_COUNT: i32 = 5;
 
 #[derive(Queryable, Selectable, Insertable, AsChangeset)]
@@ -68,10 +68,10 @@ pub fn store_code(
         row = empty_row;
     }
     if row.request_count >= max_request_count {
-        let minute_count = (row.window_started_at + RATE_LIMIT_WINDOW - now).num_minutes() + 1;
-        let message =
-            format!("Too many codes were sent to this address. Try again in {minute_count} min.");
-        return Err(ApiError::new(ErrorCode::RateLimited, message));
+        return Err(build_rate_limit_error(
+            "Too many codes were sent to this address.",
+            row.window_started_at + RATE_LIMIT_WINDOW,
+        ));
     }
     row.code_hmac = Some(code_hmac.to_vec());
     row.expires_at = now + CODE_LIFETIME;

@@ -54,6 +54,7 @@ fn build_code_mail(recipient: Email, code: &SignInCode) -> Mail {
              If you didn't ask for it, you can ignore this e-mail.\n",
             CODE_LIFETIME.num_minutes()
         ),
+        unsubscribe_url: None,
     }
 }
 
@@ -109,7 +110,8 @@ pub async fn request_code(
     Ok(HttpResponse::NoContent().finish())
 }
 
-/// Exchanges a code for a session. A new user gets a new workspace.
+/// Exchanges a code for a session. A user with one invitation and nothing to lose joins
+/// the inviting workspace; any other new user gets a new workspace.
 #[utoipa::path(security(()), request_body = VerifyRequest, responses((status = 200, body = Session), (status = 429)))]
 #[post("/auth/verify")]
 pub async fn verify_code(
@@ -126,12 +128,16 @@ pub async fn verify_code(
     let database = state.database.clone();
     let session = database.run(move |connection| {
         let keys = &state.token_keys;
-        run_transaction(connection, |connection| {
+        let session = run_transaction(connection, |connection| {
             match consume_code(connection, keys, &email, &code)? {
                 Ok(()) => sign_in_user(connection, keys, &email, &currency).map(Ok),
                 Err(rejection) => Ok(Err(rejection)),
             }
-        })?
+        })??;
+        if session.joined_owner_email.is_some() {
+            state.revision_hub.request_poll();
+        }
+        Ok(session)
     });
     session.await.map(Json)
 }
@@ -145,5 +151,6 @@ pub async fn sign_out(state: Data<AppState>, caller: Caller) -> ApiResult<HttpRe
         .database
         .run(move |connection| Ok(diesel::delete(session).execute(connection)?))
         .await?;
+    state.revision_hub.request_poll();
     Ok(HttpResponse::NoContent().finish())
 }

@@ -8,8 +8,16 @@ use super::{
 };
 use crate::{
     error::ApiResult,
-    members::models::{Member, MemberStatus, Role},
-    schema::{members, users, workspaces},
+    invitations::{
+        joining::{InvitationRequirement, get_requirement, join_workspace},
+        queries::load_invited_members,
+    },
+    members::{
+        membership::Membership,
+        models::{Member, MemberStatus, Role},
+    },
+    schema::{members, workspaces},
+    users::lock_or_create_user,
     values::{Currency, Email, Id, Instant},
     workspace::models::{Plan, Workspace},
 };
@@ -21,12 +29,18 @@ pub fn sign_in_user(
     email: &Email,
     currency: &Currency,
 ) -> ApiResult<Session> {
-    let user_id = find_or_create_user(connection, email)?;
+    let user_id = lock_or_create_user(connection, email)?;
     let existing_member = members::table
         .filter(members::user_id.eq(user_id))
         .select(Member::as_select())
         .get_result(connection)
         .optional()?;
+    if let [invited] = load_invited_members(connection, email)?.as_slice()
+        && let Some(session) =
+            join_if_lossless(connection, keys, user_id, existing_member.as_ref(), invited)?
+    {
+        return Ok(session);
+    }
     let member = match existing_member {
         Some(member) => member,
         None => create_workspace(connection, user_id, email, currency)?,
@@ -34,24 +48,28 @@ pub fn sign_in_user(
     create_session(connection, keys, user_id, &member)
 }
 
-fn find_or_create_user(connection: &mut MysqlConnection, email: &Email) -> QueryResult<Id> {
-    let existing_id = users::table
-        .filter(users::email.eq(email))
-        .select(users::id)
-        .get_result(connection)
-        .optional()?;
-    if let Some(user_id) = existing_id {
-        return Ok(user_id);
+/// Accepts the invitation `invited`, unless that would cost the user a workspace with content.
+fn join_if_lossless(
+    connection: &mut MysqlConnection,
+    keys: &TokenKeys,
+    user_id: Id,
+    existing_member: Option<&Member>,
+    invited: &Member,
+) -> ApiResult<Option<Session>> {
+    let current = match existing_member {
+        Some(member) => Membership::lock_unchanged(connection, member)?,
+        None => None,
+    };
+    if let Some(Membership { workspace, member }) = &current
+        && get_requirement(connection, workspace, member.role)? != InvitationRequirement::None
+    {
+        return Ok(None);
     }
-    let user_id = Id::generate();
-    diesel::insert_into(users::table)
-        .values((
-            users::id.eq(user_id),
-            users::email.eq(email),
-            users::created_at.eq(Instant::now()),
-        ))
-        .execute(connection)?;
-    Ok(user_id)
+    let Some(invitation) = Membership::lock_unchanged(connection, invited)? else {
+        return Ok(None);
+    };
+    let (session, _revision) = join_workspace(connection, keys, user_id, current, invitation)?;
+    Ok(Some(session))
 }
 
 /// Returns the owner's member row.
@@ -77,7 +95,7 @@ fn create_workspace(
         email: email.clone(),
         role: Role::Owner,
         status: MemberStatus::Active,
-        email_alerts: false,
+        email_alerts: true,
         created_at: workspace.created_at,
         revision: workspace.revision,
     };

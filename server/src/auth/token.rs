@@ -1,4 +1,4 @@
-//! Everything that `JWT_SECRET` authenticates: session tokens and stored sign-in codes.
+//! Everything that `JWT_SECRET` authenticates: session tokens, stored sign-in codes and rate-limit ids.
 
 use hmac::{Hmac, KeyInit, Mac};
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
@@ -30,6 +30,7 @@ pub struct TokenKeys {
     decoding_key: DecodingKey,
     validation: Validation,
     code_mac: Hmac<Sha256>,
+    rate_limit_mac: Hmac<Sha256>,
 }
 
 impl TokenKeys {
@@ -47,8 +48,9 @@ impl TokenKeys {
             encoding_key: EncodingKey::from_secret(secret)?,
             decoding_key: DecodingKey::from_secret(secret)?,
             validation,
-            // The prefix separates these HMACs from token signatures, which use the same key.
+            // The prefixes separate these HMACs from token signatures, which use the same key.
             code_mac: Hmac::new_from_slice(secret)?.chain_update("sign-in code\0"),
+            rate_limit_mac: Hmac::new_from_slice(secret)?.chain_update("rate limit\0"),
         })
     }
 
@@ -75,6 +77,12 @@ impl TokenKeys {
         self.build_code_mac(email, code)
             .verify_slice(code_hmac)
             .is_ok()
+    }
+
+    /// Returns an id for `subject` from which the addresses in it cannot be recovered.
+    pub fn compute_rate_limit_id(&self, subject: &str) -> Vec<u8> {
+        let mac = self.rate_limit_mac.clone().chain_update(subject);
+        mac.finalize().into_bytes().to_vec()
     }
 
     fn build_code_mac(&self, email: &Email, code: &SignInCode) -> Hmac<Sha256> {

@@ -1,10 +1,15 @@
 //! Outgoing mail over SMTP.
 
+pub mod outbox;
+
 use std::time::Duration;
 
 use lettre::{
     AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
-    message::{Mailbox, header::ContentType},
+    message::{
+        Mailbox,
+        header::{ContentType, HeaderName, HeaderValue},
+    },
     transport::smtp,
 };
 use secrecy::ExposeSecret;
@@ -20,6 +25,8 @@ pub struct Mail {
     pub recipient: Email,
     pub subject: String,
     pub body: String,
+    /// Adds the headers for one-click unsubscription (RFC 8058).
+    pub unsubscribe_url: Option<String>,
 }
 
 /// No variant holds the text of an SMTP reply, which can quote the recipient's address.
@@ -42,6 +49,10 @@ impl From<smtp::Error> for MailError {
             None => Self::Unavailable(error.to_string()),
         }
     }
+}
+
+fn build_header(name: &'static str, value: String) -> HeaderValue {
+    HeaderValue::new(HeaderName::new_from_ascii_str(name), value)
 }
 
 pub struct Mailer {
@@ -68,12 +79,21 @@ impl Mailer {
             mail.recipient.as_str().parse().map_err(|error| {
                 MailError::RecipientRefused(format!("invalid address: {error}"))
             })?;
-        let message = Message::builder()
+        let mut builder = Message::builder()
             .from(self.sender.clone())
             .to(Mailbox::new(None, address))
             .subject(mail.subject)
             .message_id(None)
-            .header(ContentType::TEXT_PLAIN)
+            .header(ContentType::TEXT_PLAIN);
+        if let Some(url) = mail.unsubscribe_url {
+            builder = builder
+                .raw_header(build_header("List-Unsubscribe", format!("<{url}>")))
+                .raw_header(build_header(
+                    "List-Unsubscribe-Post",
+                    "List-Unsubscribe=One-Click".to_owned(),
+                ));
+        }
+        let message = builder
             .body(mail.body)
             .map_err(|error| MailError::RecipientRefused(format!("invalid message: {error}")))?;
         match tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message)).await {

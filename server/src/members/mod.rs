@@ -1,1 +1,4 @@
+pub mod membership;
 pub mod models;
+pub mod queries;
+pub mod routes;

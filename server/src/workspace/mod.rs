@@ -1,1 +1,3 @@
 pub mod models;
+pub mod queries;
+pub mod routes;

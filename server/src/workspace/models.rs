@@ -8,7 +8,16 @@ use crate::{
 };
 
 #[derive(
-    Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, diesel::types::Enum,
+    Debug,
+    Clone,
+    Copy,
+    PartialEq,
+    Eq,
+    Serialize,
+    Deserialize,
+    ToSchema,
+    clap::ValueEnum,
+    diesel::types::Enum,
 )]
 #[serde(rename_all = "snake_case")]
 #[diesel(sql_type = Text, rename_all = "snake_case")]

@@ -7,6 +7,7 @@ use tonerly_server::{config::Config, db::prepare_database, server::start_server,
 use super::{
     client::{TestClient, TestResponse},
     database::TestDatabase,
+    fake_receipts::FakeReceiptVerifier,
     smtp_sink::SmtpSink,
 };
 
@@ -53,7 +54,7 @@ impl TestServer {
         let smtp = SmtpSink::start().await;
         prepare_database(&build_config(&database, &[]).database).unwrap();
         let config = build_config(&database, &[variables, &[("SMTP_URL", &smtp.url)]].concat());
-        let state = Data::new(AppState::new(config).unwrap());
+        let state = Data::new(AppState::new(config, FakeReceiptVerifier).unwrap());
         let listener = TcpListener::bind("127.0.0.1:0").unwrap();
         let anonymous = TestClient::new(format!("http://{}", listener.local_addr().unwrap()));
         tokio::spawn(start_server(state.clone(), listener, 1).unwrap());
