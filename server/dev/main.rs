@@ -24,6 +24,7 @@ fn get_default_value(variable: &str) -> Option<&'static str> {
         "MAIL_FROM" => "Tonerly <no-reply@tonerly.example>",
         "PUBLIC_URL" => "http://127.0.0.1:8080",
         "JWT_SECRET" => "development-only-secret-that-protects-nothing",
+        "DIGEST_DELAY_SECONDS" => "2",
         // All development and test traffic comes from one client.
         "CODES_PER_ADDRESS_PER_HOUR"
         | "INVITATIONS_PER_ADDRESS_PER_HOUR"

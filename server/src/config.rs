@@ -4,10 +4,12 @@ use std::{
     fmt::Display,
     net::IpAddr,
     num::{NonZeroU16, NonZeroU32},
+    path::PathBuf,
     str::FromStr,
     time::Duration,
 };
 
+use chrono::TimeDelta;
 use ipnet::IpNet;
 use lettre::message::Mailbox;
 use secrecy::SecretString;
@@ -15,6 +17,7 @@ use url::Url;
 
 use crate::error::StartupError;
 
+const SOURCE_STATIC_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/static");
 const MIN_SECRET_LENGTH: usize = 32;
 const MIN_SECRET_DISTINCT_BYTE_COUNT: usize = 8;
 const DATABASE_URL_PARAMETERS: [&str; 5] =
@@ -50,6 +53,8 @@ pub struct Config {
     pub invitations_per_address_per_hour: NonZeroU16,
     pub invitations_per_owner_per_hour: NonZeroU16,
     pub heartbeat_interval: Duration,
+    pub digest_delay: TimeDelta,
+    pub static_directory: PathBuf,
 }
 
 impl DatabaseConfig {
@@ -108,6 +113,18 @@ impl Config {
                 Some("20"),
                 parse_heartbeat_interval,
             )?,
+            digest_delay: read_variable(
+                source,
+                "DIGEST_DELAY_SECONDS",
+                Some("300"),
+                parse_seconds,
+            )?,
+            static_directory: read_variable(
+                source,
+                "STATIC_DIRECTORY",
+                Some(SOURCE_STATIC_DIRECTORY),
+                parse_static_directory,
+            )?,
         })
     }
 }
@@ -134,6 +151,20 @@ fn parse_heartbeat_interval(text: &str) -> Result<Duration, String> {
         second_count @ 1..=20 => Ok(Duration::from_secs(second_count)),
         _ => Err("must be between 1 and 20".to_owned()),
     }
+}
+
+fn parse_seconds(text: &str) -> Result<TimeDelta, String> {
+    parse_value::<u32>(text).map(|second_count| TimeDelta::seconds(second_count.into()))
+}
+
+fn parse_static_directory(text: &str) -> Result<PathBuf, String> {
+    let directory = PathBuf::from(text);
+    if !directory.join("privacy.html").is_file() {
+        return Err(format!(
+            "must name a copy of server/static, but {text} has no privacy.html"
+        ));
+    }
+    Ok(directory)
 }
 
 fn parse_secret(text: &str) -> Result<SecretString, String> {
@@ -265,6 +296,9 @@ mod tests {
             ("PUBLIC_URL", "http://example.com"),
             ("TRUSTED_PROXIES", "proxy.example.com"),
             ("DATABASE_VOLUME_ENCRYPTED", "maybe"),
+            ("HEARTBEAT_SECONDS", "0"),
+            ("DIGEST_DELAY_SECONDS", "-1"),
+            ("STATIC_DIRECTORY", "src"),
         ] {
             let message = load_with(variable, Some(value)).unwrap_err().to_string();
             assert!(message.starts_with(variable), "{message}");

@@ -1,6 +1,7 @@
 //! The API server of Tonerly.
 
 pub mod account;
+pub mod alerts;
 pub mod auth;
 pub mod cartridges;
 pub mod config;
@@ -15,6 +16,7 @@ pub mod level_events;
 pub mod live;
 pub mod mail;
 pub mod members;
+pub mod pages;
 pub mod plan;
 pub mod printers;
 pub mod rate_limits;

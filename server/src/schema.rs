@@ -309,4 +309,12 @@ diesel::table! {
     }
 }
 
-diesel::allow_tables_to_appear_in_same_query!(members, sessions, users, workspaces);
+diesel::allow_tables_to_appear_in_same_query!(
+    cartridges,
+    members,
+    pending_alerts,
+    printers,
+    sessions,
+    users,
+    workspaces
+);

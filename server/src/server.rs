@@ -14,6 +14,7 @@ use crate::{
     error::StartupError,
     http::{fallback, request_log::log_request},
     jobs::run_jobs,
+    pages::register_pages,
     routes::register_routes,
     state::AppState,
 };
@@ -71,6 +72,7 @@ pub fn start_server(
             .app_data(state.clone())
             .configure(register_routes)
             .into_app()
+            .configure(|config| register_pages(config, &state.config.static_directory))
             .default_service(web::to(fallback::reject_unmatched_request))
             .wrap(ErrorHandlers::new().default_handler(fallback::convert_to_json))
             // A phone's HTTP cache would store responses outside the app's encrypted storage.

@@ -1,9 +1,9 @@
-//! Everything that `JWT_SECRET` authenticates: session tokens, stored sign-in codes and rate-limit ids.
+//! Everything that `JWT_SECRET` authenticates: session and unsubscribe tokens, stored sign-in codes and rate-limit ids.
 
 use hmac::{Hmac, KeyInit, Mac};
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use secrecy::{ExposeSecret, SecretString};
-use serde::{Deserialize, Serialize};
+use serde::{Deserialize, Serialize, de::DeserializeOwned};
 use sha2::Sha256;
 
 use crate::{
@@ -54,12 +54,12 @@ impl TokenKeys {
         })
     }
 
-    pub fn encode_token(&self, claims: &Claims) -> ApiResult<String> {
+    pub fn encode_token(&self, claims: &impl Serialize) -> ApiResult<String> {
         jsonwebtoken::encode(&Header::new(Algorithm::HS256), claims, &self.encoding_key)
             .map_err(|error| ApiError::Internal(format!("encoding a token failed: {error}")))
     }
 
-    pub fn decode_token(&self, token: &str) -> ApiResult<Claims> {
+    pub fn decode_token<T: DeserializeOwned>(&self, token: &str) -> ApiResult<T> {
         jsonwebtoken::decode(token, &self.decoding_key, &self.validation)
             .map(|data| data.claims)
             .map_err(|_| ApiError::session_expired())

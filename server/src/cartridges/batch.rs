@@ -2,9 +2,9 @@ use std::collections::BTreeMap;
 
 use diesel::prelude::*;
 
-use super::{alerts::handle_new_alerts, models::CartridgeRow};
+use super::models::CartridgeRow;
 use crate::{
-    auth::session::Caller,
+    alerts::digest::record_alerts,
     db::upsert_rows,
     error::ApiResult,
     records::{check_ids_are_deleted, collect_distinct_ids, load_by_ids},
@@ -52,9 +52,9 @@ impl CartridgeBatch {
     }
 
     /// Stores the changed rows with their derived columns, and reports the new alerts.
-    pub fn save(self, write: &mut WorkspaceWrite, caller: &Caller) -> ApiResult<()> {
+    pub fn save(self, write: &mut WorkspaceWrite) -> ApiResult<()> {
         let mut changed_rows = Vec::new();
-        let mut alerted_cartridges = Vec::new();
+        let mut alerted_ids = Vec::new();
         for LoadedRow { stored, mut edited } in self
             .rows
             .into_values()
@@ -67,7 +67,7 @@ impl CartridgeBatch {
             edited.record.usage_pct_per_day = edited.usage_state.estimate_rate();
             edited.revision = write.revision;
             if edited.record.alert_count > stored.record.alert_count {
-                alerted_cartridges.push(edited.record.clone());
+                alerted_ids.push(edited.record.id);
             }
             changed_rows.push(edited);
         }
@@ -100,13 +100,6 @@ impl CartridgeBatch {
                 revision,
             ]
         )?;
-        if alerted_cartridges.is_empty() {
-            return Ok(());
-        }
-        handle_new_alerts(
-            write,
-            caller,
-            &alerted_cartridges.iter().collect::<Vec<_>>(),
-        )
+        Ok(record_alerts(write, &alerted_ids)?)
     }
 }

@@ -1,4 +1,3 @@
-mod alerts;
 pub mod batch;
 pub mod inputs;
 pub mod models;

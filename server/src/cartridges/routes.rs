@@ -52,7 +52,7 @@ pub async fn update_cartridge(
                     write.clamp_timestamp(patch.updated_at),
                 );
             }
-            cartridges.save(write, caller)
+            cartridges.save(write)
         })
         .await
 }

@@ -31,12 +31,14 @@ pub async fn reject_unmatched_request(request: HttpRequest) -> HttpResponse {
         .json(build_error(StatusCode::METHOD_NOT_ALLOWED).to_body())
 }
 
-/// Replaces the body of an error response that is not JSON, and keeps its status.
+/// Replaces the body of an error response that is neither JSON nor a page, and keeps its status.
 pub fn convert_to_json<B>(
     response: ServiceResponse<B>,
 ) -> actix_web::Result<ErrorHandlerResponse<B>> {
     let content_type = response.headers().get(header::CONTENT_TYPE);
-    if content_type.is_some_and(|value| value == "application/json") {
+    if content_type
+        .is_some_and(|value| value == "application/json" || value == "text/html; charset=utf-8")
+    {
         return Ok(ErrorHandlerResponse::Response(
             response.map_into_left_body(),
         ));

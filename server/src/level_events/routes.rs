@@ -74,7 +74,7 @@ pub async fn append_level_events(
                 }
             }
             insert_level_events(write, events)?;
-            cartridges.save(write, caller)
+            cartridges.save(write)
         })
         .await
 }

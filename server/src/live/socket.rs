@@ -16,7 +16,7 @@ use tokio::sync::watch;
 
 use super::hub::SessionKey;
 use crate::{
-    auth::session::Caller,
+    auth::{session::Caller, token::Claims},
     error::{ApiError, ApiResult},
     state::AppState,
 };
@@ -57,7 +57,7 @@ type Context = WebsocketContext<RevisionSocket>;
 
 /// Subscribes before it reads the revision, so that no commit falls between the two.
 async fn subscribe_token(state: Data<AppState>, token: String) -> ApiResult<watch::Receiver<i64>> {
-    let claims = state.token_keys.decode_token(&token)?;
+    let claims: Claims = state.token_keys.decode_token(&token)?;
     let mut revisions = state.revision_hub.subscribe_session(SessionKey {
         workspace_id: claims.workspace_id,
         session_id: claims.session_id,

@@ -136,5 +136,5 @@ fn record_levels(
         cartridge.apply_level(level_pct, LevelSource::Auto, at);
     }
     insert_level_events(write, events)?;
-    cartridges.save(write, caller)
+    cartridges.save(write)
 }

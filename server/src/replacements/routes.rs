@@ -82,7 +82,7 @@ fn insert_replacement(
     if let Some(stock_use) = &input.stock_use {
         insert_stock_movements(write, caller, &[stock_use.build_movement(id, at)])?;
     }
-    cartridges.save(write, caller)
+    cartridges.save(write)
 }
 
 /// Sets each given field, unless a later write set it.

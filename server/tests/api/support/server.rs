@@ -19,9 +19,8 @@ pub struct TestServer {
     pub database: Arc<TestDatabase>,
 }
 
-/// Returns a valid configuration; the pairs of `variables` take precedence.
-pub fn build_config(database: &TestDatabase, variables: &[(&str, &str)]) -> Config {
-    let defaults = [
+pub fn list_default_variables(database: &TestDatabase) -> [(&str, &str); 7] {
+    [
         ("DATABASE_URL", database.url.as_str()),
         ("DATABASE_POOL_SIZE", "6"),
         ("DATABASE_VOLUME_ENCRYPTED", "true"),
@@ -29,7 +28,12 @@ pub fn build_config(database: &TestDatabase, variables: &[(&str, &str)]) -> Conf
         ("MAIL_FROM", "Tonerly <no-reply@tonerly.example>"),
         ("PUBLIC_URL", "https://tonerly.example"),
         ("JWT_SECRET", "0123456789abcdef0123456789abcdef"),
-    ];
+    ]
+}
+
+/// Returns a valid configuration; the pairs of `variables` take precedence.
+pub fn build_config(database: &TestDatabase, variables: &[(&str, &str)]) -> Config {
+    let defaults = list_default_variables(database);
     Config::load(&|name| {
         let pair = variables
             .iter()

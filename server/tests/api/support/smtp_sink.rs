@@ -18,6 +18,17 @@ pub struct ReceivedMail {
     pub content: String,
 }
 
+impl ReceivedMail {
+    pub fn decode_body(&self) -> String {
+        let (headers, body) = self.content.split_once("\n\n").unwrap();
+        if !headers.contains("quoted-printable") {
+            return body.to_owned();
+        }
+        let bytes = quoted_printable::decode(body, quoted_printable::ParseMode::Robust).unwrap();
+        String::from_utf8(bytes).unwrap().replace('\r', "")
+    }
+}
+
 #[derive(Default)]
 struct SinkState {
     mails: Mutex<Vec<ReceivedMail>>,
