@@ -29,7 +29,7 @@ export function getReadError(printer: Printer, result: ReadResult): ReadErrorCod
 }
 
 /** A `marker_index` refers to the list that one device gives over one protocol. */
-function hasOtherMarkerList(printer: Printer, reading: PrinterReading): boolean {
+export function hasOtherMarkerList(printer: Printer, reading: PrinterReading): boolean {
   const protocol = printer.read_protocol ?? reading.protocol;
   return protocol !== reading.protocol || isOtherDevice(printer, reading);
 }

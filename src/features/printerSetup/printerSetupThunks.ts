@@ -6,6 +6,7 @@ import {buildPrinterRecord} from '../../sync/recordFactories';
 import {createTimestamp} from '../../sync/state/clockSlice';
 import {getChangedFields} from '../../utils/collections';
 import {createId} from '../../utils/ids';
+import {readFinished} from '../autoRead/autoReadSlice';
 import {createReadTimestamp, readPrinterNow} from '../autoRead/autoReadThunks';
 import {hasAnswered, runOnLocalNetwork, type LocalNetworkResult} from '../autoRead/localNetwork';
 import {buildReadingEdits} from '../autoRead/readEdits';
@@ -94,7 +95,9 @@ export function addPrinter(setup: PrinterSetup): AppThunk<Promise<string>> {
       {type: 'importPrinters', body: {printers: [input], updated_at}},
       ...(setup.test ? buildTestEdits(state, printer, input.cartridges, setup.test) : []),
     ]);
-    if (!setup.test) {
+    if (setup.test) {
+      dispatch(readFinished({printerId: printer.id, error: null, reading: setup.test.reading}));
+    } else {
       dispatch(startRead(printer.id));
     }
     return printer.id;
@@ -127,7 +130,9 @@ export function editPrinter(
     const hasNewConnection = ['auto_read', 'ip_address', 'snmp_community'].some(
       field => field in changes,
     );
-    if (hasNewConnection && !setup.test) {
+    if (setup.test) {
+      dispatch(readFinished({printerId: id, error: null, reading: setup.test.reading}));
+    } else if (hasNewConnection) {
       dispatch(startRead(id));
     }
   };

@@ -10,7 +10,7 @@ export const autoRead = {
     refused: 'It refused the connection. Check the address, and that AirPrint or SNMP is on.',
     malformed: "Its answer couldn't be understood.",
     oversized: 'Its answer was too large to read.',
-    no_levels: "It answered, but doesn't report its levels.",
+    no_levels: "This printer doesn't report its levels over the network.",
     device_mismatch: 'A different printer answered at this address.',
   },
   shortError: {

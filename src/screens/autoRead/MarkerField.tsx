@@ -9,7 +9,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {isReadable, selectLatestReading} from '../../features/autoRead/autoReadSelectors';
 import {getMarkerLabels} from '../../features/autoRead/describeReading';
-import {isOtherDevice} from '../../features/autoRead/readEdits';
+import {hasOtherMarkerList} from '../../features/autoRead/readEdits';
 import {selectPrinter} from '../../features/printers/printerSelectors';
 import {useAppSelector} from '../../hooks/useStore';
 import {spacing} from '../../theme/tokens';
@@ -34,7 +34,7 @@ export function MarkerField({printerId, value, onChange}: MarkerFieldProps): Rea
   if (!isReadable(printer)) {
     return null;
   }
-  const markers = reading && !isOtherDevice(printer, reading) ? reading.markers : [];
+  const markers = reading && !hasOtherMarkerList(printer, reading) ? reading.markers : [];
   const marker = value === null ? undefined : markers[value];
   const valueText =
     value === null

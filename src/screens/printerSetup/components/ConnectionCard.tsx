@@ -79,8 +79,7 @@ export function ConnectionCard({
                 variant="tinted"
                 size="compact"
                 label={t('connection.test')}
-                isDisabled={isTesting}
-                style={styles.testButton}
+                isLoading={isTesting}
                 onPress={() => {
                   setWasTestRequested(true);
                   onTest();
@@ -128,7 +127,6 @@ export function ConnectionCard({
 
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.xs, gap: 0},
-  testButton: {flexGrow: 0.2},
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

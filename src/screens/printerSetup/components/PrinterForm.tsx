@@ -59,9 +59,7 @@ export function PrinterForm(options: PrinterFormOptions): ReactElement {
         {!printer && needsPro && submitCount === 0 && (
           <Banner icon="crown-outline" message={t('needsPro')} />
         )}
-        {isBlankForm && !isDiscovered && test.status !== 'passed' && (
-          <FindPrintersCard onPress={openFindPrinters} />
-        )}
+        {isBlankForm && !values.auto_read && <FindPrintersCard onPress={openFindPrinters} />}
         <FormTextField
           name="name"
           label={t('name')}
@@ -76,11 +74,13 @@ export function PrinterForm(options: PrinterFormOptions): ReactElement {
           onTargetChange={discardTest}
         />
         <TestResult test={test} printer={printer} />
+        {test.status !== 'running' && test.status !== 'passed' && (
+          <DraftSection offersSets={isBlankForm} onChange={setDrafts} />
+        )}
         <FormTextField
           name="location"
           label={t('location')}
           placeholder={t('locationPlaceholder')}
-          isOptional
           nextField="brand"
         />
         <View style={styles.row}>
@@ -89,7 +89,6 @@ export function PrinterForm(options: PrinterFormOptions): ReactElement {
               name="brand"
               label={t('brand')}
               placeholder={t('brandPlaceholder')}
-              isOptional
               autoCapitalize="words"
               autoCorrect={false}
               nextField="model"
@@ -100,15 +99,11 @@ export function PrinterForm(options: PrinterFormOptions): ReactElement {
               name="model"
               label={t('model')}
               placeholder={t('modelPlaceholder')}
-              isOptional
               autoCorrect={false}
               onBlur={suggestForModel}
             />
           </View>
         </View>
-        {(test.status === 'idle' || test.status === 'failed' || test.status === 'blocked') && (
-          <DraftSection offersSets={isBlankForm} onChange={setDrafts} />
-        )}
       </FormScreen>
     </FormikProvider>
   );
