@@ -1,4 +1,3 @@
-import {v5} from 'uuid';
 import type {StockMovementInput} from '../../services/api/types';
 import type {AppThunk, RootState} from '../../store';
 import {MAX_ARRAY_LENGTH, type Edit} from '../../sync/mutations';
@@ -7,12 +6,9 @@ import {splitIntoChunks} from '../../utils/collections';
 import {createId} from '../../utils/ids';
 import {buildCartridgeEdits} from '../cartridges/cartridgeThunks';
 import type {OpenOrder} from './openOrders';
-import {getPartKey} from './partKey';
+import {getPartMinimumId} from './partKey';
 import type {Part} from './parts';
 import {selectPartOrEmpty} from './partSelectors';
-
-/** Stored ids derive from this value, so it must never change. */
-const PART_MINIMUM_NAMESPACE = '6f1c9a52-83d4-4b7e-9c21-5e0a7d3b48f6';
 
 /** The timestamp follows the part's last movement, so the ledger folds the new one last. */
 function buildMovement(
@@ -76,11 +72,10 @@ export function correctSpareCount(partNumber: string, spareCount: number): AppTh
   };
 }
 
-/** Every phone derives the same record id for a part, so the latest write wins. */
 export function setPartMinimum(partNumber: string, minimum: number): AppThunk {
   return (_dispatch, getState, {sync}) => {
     const state = getState();
-    const recordId = v5(getPartKey(partNumber), PART_MINIMUM_NAMESPACE);
+    const recordId = getPartMinimumId(partNumber);
     const updated_at = createTimestamp(state, state.view.partMinimums[recordId]?.updated_at);
     return sync.saveEdits([
       {type: 'setPartMinimum', recordId, body: {part_number: partNumber, minimum, updated_at}},

@@ -42,7 +42,6 @@ export const reorder = {
     minimum: 'Minimum',
     spares: 'Spares',
     onOrder: 'On order',
-    toBuy: 'To buy',
     label:
       '{{low}} low or out, plus a minimum of {{minimum}}, minus {{spares}} in stock, minus {{onOrder}} on order: {{toBuy}} to buy',
   },

@@ -16,10 +16,6 @@ export const stock = {
     message: 'Try a part number or a cartridge name.',
     action: 'Show all parts',
   },
-  loadFailure: {
-    title: "Couldn't load your supplies",
-    message: 'Check your connection, then try again.',
-  },
   printerCount_one: '{{count}} printer',
   printerCount_other: '{{count}} printers',
   unused: 'No printer uses this part',

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {sumQuantities, groupOrders, type OpenOrder} from '../../../features/stock/openOrders';
+import {Note} from '../../../components/Note';
+import {groupOrders, sumQuantities, type OpenOrder} from '../../../features/stock/openOrders';
 import {useOrigin} from '../../stock/hooks/useOrigin';
-import {StockNote} from './StockNote';
 
 interface OrderNoteProps {
   /** `ownOrder` is the row's tick, `partOrder` the part's lines, and `otherOrder` other rows' ticks. */
@@ -17,7 +17,7 @@ export function OrderNote({kind, orders}: OrderNoteProps): ReactElement {
   const origin =
     groupOrders(orders).length > 1 ? t('row.latestOrigin', {origin: latestOrigin}) : latestOrigin;
   return (
-    <StockNote
+    <Note
       icon="truck-outline"
       color={kind === 'otherOrder' ? 'textSecondary' : 'accent'}
       text={t(`row.${kind}`, {count: sumQuantities(orders), origin})}

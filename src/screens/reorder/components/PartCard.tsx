@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {groupOrders} from '../../../features/stock/openOrders';
 import type {Part} from '../../../features/stock/parts';
@@ -25,10 +24,10 @@ interface PartCardProps {
 }
 
 export function PartCard({part, formatMoney, onOpenSheet}: PartCardProps): ReactElement {
-  const {t} = useTranslation(['reorder', 'stock']);
+  const {t} = useTranslation('stock');
   const navigation = useAppNavigation();
-  const {partNumber, toBuyCount, onOrderCount, unitCents} = part;
-  const getLabel = (action: string): string => t('stock:actionLabel', {action, partNumber});
+  const {partNumber, toBuyCount, onOrderCount} = part;
+  const getLabel = (action: string): string => t('actionLabel', {action, partNumber});
 
   return (
     <Card>
@@ -44,25 +43,7 @@ export function PartCard({part, formatMoney, onOpenSheet}: PartCardProps): React
         </Touchable>
         <CopyPartButton partNumber={partNumber} />
       </View>
-      <PurchaseSum part={part} />
-      {toBuyCount > 0 && (
-        <View accessible style={styles.purchase}>
-          <Text variant="rowTitle">{t('part.buy', {count: toBuyCount})}</Text>
-          {unitCents === null ? (
-            <Text variant="secondaryStrong" color="low">
-              {t('part.costMissing')}
-            </Text>
-          ) : (
-            <Text variant="secondary">
-              {t('part.cost', {
-                count: toBuyCount,
-                unitCost: formatMoney(unitCents),
-                total: formatMoney(toBuyCount * unitCents),
-              })}
-            </Text>
-          )}
-        </View>
-      )}
+      <PurchaseSum part={part} formatMoney={formatMoney} />
       {onOrderCount > 0 && (
         <View style={styles.orders}>
           {groupOrders(part.orders).map(orders => (
@@ -75,14 +56,14 @@ export function PartCard({part, formatMoney, onOpenSheet}: PartCardProps): React
           buttons={[
             toBuyCount > 0 && {
               icon: 'cart-plus',
-              label: t('stock:order.action'),
-              accessibilityLabel: getLabel(t('stock:order.action')),
+              label: t('order.action'),
+              accessibilityLabel: getLabel(t('order.action')),
               onPress: () => onOpenSheet({kind: 'order', partNumber}),
             },
             onOrderCount > 0 && {
               icon: 'package-down',
-              label: t('stock:receive.action'),
-              accessibilityLabel: getLabel(t('stock:receive.action')),
+              label: t('receive.action'),
+              accessibilityLabel: getLabel(t('receive.action')),
               onPress: () => onOpenSheet({kind: 'receive', partNumber}),
             },
           ]}
@@ -96,12 +77,5 @@ const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   title: {flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: MIN_TARGET_SIZE},
   titleTexts: {flex: 1},
-  purchase: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
   orders: {marginVertical: -spacing.md},
 });

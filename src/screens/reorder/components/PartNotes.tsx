@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
+import {Note} from '../../../components/Note';
 import {Touchable} from '../../../components/Touchable';
 import type {ReorderItem} from '../../../features/reorder/reorderSelectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {MIN_TARGET_SIZE, radii, spacing} from '../../../theme/tokens';
 import {OrderNote} from './OrderNote';
-import {StockNote} from './StockNote';
 
 /** The spares and orders of a row's part. It opens the part's detail, which cancels an order. */
 export function PartNotes({cartridge, part}: Omit<ReorderItem, 'printer'>): ReactElement | null {
@@ -31,7 +31,7 @@ export function PartNotes({cartridge, part}: Omit<ReorderItem, 'printer'>): Reac
       style={styles.panel}>
       <View style={styles.notes}>
         {spareCount > 0 && (
-          <StockNote
+          <Note
             icon="package-variant-closed"
             color={isShared ? 'text' : 'ok'}
             text={t(isShared ? 'row.sharedSpares' : 'row.spares', {count: spareCount, lowCount})}

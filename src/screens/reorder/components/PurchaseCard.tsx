@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {IconBox} from '../../../components/IconBox';
+import {Note} from '../../../components/Note';
 import {Text} from '../../../components/Text';
 import {formatPurchase, formatTotal} from '../../../features/reorder/formatPurchase';
 import {markAllOrdered} from '../../../features/reorder/orderThunks';
@@ -14,7 +15,6 @@ import {ButtonRow} from '../../stock/components/ButtonRow';
 import {useAction} from '../../stock/hooks/useAction';
 import {useCopyText} from '../../stock/hooks/useCopyText';
 import {useOrderedToast} from '../../stock/hooks/useOrderedToast';
-import {StockNote} from './StockNote';
 
 interface PurchaseCardProps {
   purchase: Purchase;
@@ -47,7 +47,7 @@ export function PurchaseCard({purchase, formatMoney}: PurchaseCardProps): ReactE
         </View>
       </View>
       {missingCostCount > 0 && (
-        <StockNote
+        <Note
           icon="alert-outline"
           color="low"
           text={t('purchase.costMissing', {count: missingCostCount})}

@@ -85,7 +85,7 @@ export function ReorderRow({
 
 const styles = StyleSheet.create({
   row: {gap: spacing.sm, paddingVertical: 14},
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 2},
+  summary: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, marginBottom: 2},
   texts: {flex: 1, gap: 2},
   title: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
   partNumber: {flexShrink: 1},

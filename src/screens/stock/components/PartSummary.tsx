@@ -9,6 +9,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {groupOrders} from '../../../features/stock/openOrders';
 import {isBelowMinimum, type Part} from '../../../features/stock/parts';
+import {useMoneyFormatter} from '../../../hooks/useMoneyFormatter';
 import {spacing} from '../../../theme/tokens';
 import {ButtonRow} from './ButtonRow';
 import {OrderRow} from './OrderRow';
@@ -23,6 +24,7 @@ interface PartSummaryProps {
 /** The top of a part's detail: its count, minimum and orders, each with its actions. */
 export function PartSummary({part, onOpenSheet}: PartSummaryProps): ReactElement {
   const {t} = useTranslation('stock');
+  const formatMoney = useMoneyFormatter();
   const {partNumber, spareCount, minimum, onOrderCount} = part;
   const isShort = isBelowMinimum(part);
   return (
@@ -54,7 +56,7 @@ export function PartSummary({part, onOpenSheet}: PartSummaryProps): ReactElement
       </Card>
       <ListGroup label={t('detail.reordering')}>
         <View style={styles.sum}>
-          <PurchaseSum part={part} />
+          <PurchaseSum part={part} formatMoney={formatMoney} />
         </View>
         <ListRow
           icon="arrow-collapse-down"

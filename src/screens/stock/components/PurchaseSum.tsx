@@ -1,37 +1,48 @@
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Divider} from '../../../components/Divider';
+import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import type {Part} from '../../../features/stock/parts';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {COMPACT_FONT_SCALE, radii, spacing} from '../../../theme/tokens';
+import type {MoneyFormatter} from '../../../utils/money';
 
-/** The arithmetic behind `part.toBuyCount`. Screen readers hear it as one sentence. */
-export function PurchaseSum({part}: {part: Part}): ReactElement {
+const OPERATOR_WIDTH = 16;
+const TERMS = [
+  {name: 'low', operator: null},
+  {name: 'minimum', operator: '+'},
+  {name: 'spares', operator: '−'},
+  {name: 'onOrder', operator: '−'},
+] as const;
+
+interface PurchaseSumProps {
+  part: Part;
+  formatMoney: MoneyFormatter;
+}
+
+/** The arithmetic behind `part.toBuyCount`, and its cost. Screen readers hear the terms as a sentence. */
+export function PurchaseSum({part, formatMoney}: PurchaseSumProps): ReactElement {
   const {t} = useTranslation('reorder');
   const styles = useStyles();
+  const {toBuyCount: toBuy, unitCents} = part;
   const counts = {
     low: part.lowCartridges.length,
     minimum: part.minimum,
     spares: part.spareCount,
     onOrder: part.onOrderCount,
-    toBuy: part.toBuyCount,
   };
-  const isSurplus = counts.spares + counts.onOrder > counts.low + counts.minimum;
-  const terms = [
-    {name: 'low', operator: null},
-    {name: 'minimum', operator: '+'},
-    {name: 'spares', operator: '−'},
-    {name: 'onOrder', operator: '−'},
-    // A surplus is rounded up to zero, which an equals sign would misstate.
-    {name: 'toBuy', operator: isSurplus ? '→' : '='},
-  ] as const;
+  const resultColor = toBuy > 0 ? 'accent' : 'ok';
 
   return (
-    <View accessible role="img" aria-label={t('sum.label', counts)} style={styles.sum}>
-      {terms.map(({name, operator}) => {
-        const termColor = counts[name] > 0 ? 'text' : 'textSecondary';
-        return (
+    <View style={styles.panel}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('sum.label', {...counts, toBuy})}
+        style={styles.terms}>
+        {TERMS.map(({name, operator}) => (
           <Fragment key={name}>
             {operator && (
               <Text
@@ -46,15 +57,14 @@ export function PurchaseSum({part}: {part: Part}): ReactElement {
             <View style={styles.term}>
               <Text
                 variant="heading"
-                color={name === 'toBuy' ? 'accent' : termColor}
+                color={counts[name] > 0 ? 'text' : 'textSecondary'}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {counts[name]}
               </Text>
               <Text
                 variant="caption"
-                color={name === 'toBuy' ? 'accent' : 'textSecondary'}
-                isCentered
-                numberOfLines={2}
+                color="textSecondary"
+                numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={styles.label}>
@@ -62,22 +72,44 @@ export function PurchaseSum({part}: {part: Part}): ReactElement {
               </Text>
             </View>
           </Fragment>
-        );
-      })}
+        ))}
+      </View>
+      <Divider />
+      <View accessible style={styles.result}>
+        <Icon name={toBuy > 0 ? 'equal' : 'check-circle'} size={18} color={resultColor} />
+        <Text variant="rowTitle" color={resultColor} style={styles.quantity}>
+          {toBuy > 0 ? t('part.buy', {count: toBuy}) : t('nothingToBuy')}
+        </Text>
+        {toBuy > 0 && (
+          <Text variant="secondary" color={unitCents === null ? 'low' : 'textSecondary'}>
+            {unitCents === null
+              ? t('part.costMissing')
+              : t('part.cost', {
+                  count: toBuy,
+                  unitCost: formatMoney(unitCents),
+                  total: formatMoney(toBuy * unitCents),
+                })}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  sum: {
-    flexDirection: 'row',
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.input,
-    backgroundColor: colors.background,
-  },
-  term: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},
-  // The operator overlaps the gap between two terms, so the labels keep the whole width.
-  operator: {width: 16, marginHorizontal: -6, marginTop: 2},
+  panel: {borderRadius: radii.input, backgroundColor: colors.background},
+  terms: {flexDirection: 'row', paddingVertical: spacing.sm, paddingHorizontal: 2},
+  term: {flex: 1, alignItems: 'center'},
+  // An operator takes no width from the labels of its terms.
+  operator: {width: OPERATOR_WIDTH, marginHorizontal: -OPERATOR_WIDTH / 2, marginTop: 2},
   label: {fontWeight: '500'},
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  quantity: {flexGrow: 1},
 }));
