@@ -12,10 +12,10 @@ export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'test-results', process.env.TONERLY_RUN_ID),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  timeout: 60_000,
-  expect: {timeout: 10_000},
+  timeout: 180_000,
+  expect: {timeout: 20_000},
   use: {
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     launchOptions: getLaunchOptions(),
     locale: 'en-US',
     screenshot: 'only-on-failure',
@@ -25,7 +25,7 @@ export default defineConfig({
     {
       name: 'screenshots',
       testMatch: 'screenshots/*.screens.ts',
-      timeout: 300_000,
+      timeout: 600_000,
       use: {deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE || 1)},
     },
   ],

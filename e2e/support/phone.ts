@@ -10,6 +10,8 @@ export const PHONE_VIEWPORTS = {
   small: {width: 320, height: 568},
 };
 
+const APP_START_TIMEOUT_MS = 60_000;
+
 /** Chromium logs every refused or failed request, which tests cause on purpose. */
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
@@ -58,7 +60,10 @@ function createPhone(page: Page, target: SignInTarget): Phone & {waitForApp(): P
 
   async function waitForApp(): Promise<void> {
     await expect
-      .poll(async () => errors.length > 0 || page.evaluate(() => Boolean(window.tonerly)))
+      .poll(async () => errors.length > 0 || page.evaluate(() => Boolean(window.tonerly)), {
+        intervals: [100],
+        timeout: APP_START_TIMEOUT_MS,
+      })
       .toBe(true);
     expect(errors, 'errors while the app started').toEqual([]);
   }

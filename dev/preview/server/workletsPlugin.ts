@@ -6,7 +6,7 @@ import type {Plugin, Rolldown} from 'vite';
  * The `babel` option of vite-plugin-rnw skips pre-bundled dependencies and triples the build time.
  */
 export function createWorkletsPlugin(): Plugin {
-  const compiler: Rolldown.Plugin = {
+  const compiler = {
     name: 'worklets',
     transform: {
       filter: {
@@ -24,10 +24,9 @@ export function createWorkletsPlugin(): Plugin {
         return {code: result?.code ?? code, map: result?.map};
       },
     },
-  };
+  } satisfies Rolldown.Plugin;
   return {
-    name: compiler.name,
-    transform: compiler.transform,
+    ...compiler,
     enforce: 'pre',
     config: () => ({optimizeDeps: {rolldownOptions: {plugins: [compiler]}}}),
   };
