@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -58,12 +58,16 @@ export function CodeForm({email, onChangeEmail}: CodeFormProps): ReactElement {
     }
   }
 
-  async function changeCode(code: string): Promise<void> {
-    form.setFieldError('code', undefined);
-    await form.setFieldValue('code', code);
+  const submitCompleteCode = useEffectEvent((code: string): void => {
     if (!validateFields(codeFormSchema, {code}).errors) {
       submitCode();
     }
+  });
+  useEffect(() => submitCompleteCode(form.values.code), [form.values.code]);
+
+  function changeCode(code: string): void {
+    form.setFieldError('code', undefined);
+    form.setFieldValue('code', code);
   }
 
   async function resendCode(): Promise<void> {
