@@ -25,7 +25,8 @@ export function createMessage(
 ): RowMessage {
   const text = String(values.value ?? '');
   const value = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-  return {row, message: i18n.t(`transfer:messages.${key}`, {replace: {...values, value}})};
+  // `defaultValue` selects the overload of `t` that accepts a different set of values for each key.
+  return {row, message: i18n.t(`transfer:messages.${key}`, {...values, value, defaultValue: key})};
 }
 
 /** Messages about the whole file come first. */

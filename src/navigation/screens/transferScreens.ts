@@ -1,4 +1,5 @@
 import {ImportExportScreen} from '../../screens/transfer/ImportExportScreen';
+import {ImportScreen} from '../../screens/transfer/ImportScreen';
 import type {ScreenList} from './screenList';
 
 export type TransferParams = {
@@ -6,4 +7,7 @@ export type TransferParams = {
   Import: undefined;
 };
 
-export const transferScreens: ScreenList<TransferParams> = {ImportExport: ImportExportScreen};
+export const transferScreens: ScreenList<TransferParams> = {
+  ImportExport: ImportExportScreen,
+  Import: ImportScreen,
+};

@@ -1,3 +1,8 @@
+import {
+  countCartridges,
+  countNewPrinters,
+  type PlannedPrinter,
+} from '../../features/transfer/planImport';
 import {i18n} from '../../i18n/i18n';
 
 /** "45 printers and 135 cartridges". A count of zero is omitted. */
@@ -8,4 +13,8 @@ export function describeCounts(printerCount: number, cartridgeCount: number): st
     return i18n.t('transfer:printersAndCartridges', {printers, cartridges});
   }
   return printerCount > 0 ? printers : cartridges;
+}
+
+export function describeAdditions(additions: PlannedPrinter[]): string {
+  return describeCounts(countNewPrinters(additions), countCartridges(additions));
 }
