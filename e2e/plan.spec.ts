@@ -98,7 +98,7 @@ test("another workspace's receipt is refused", async ({backend, openPhone}) => {
 
   await getButton(page, 'Restore purchases').click();
 
-  await expect(page.getByRole('alert')).toContainText(/another|different/);
+  await expect(page.getByRole('alert')).toContainText('belongs to another workspace');
   expect(await getPlan(owner)).toBe('free');
 });
 

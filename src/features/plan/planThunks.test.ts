@@ -60,6 +60,14 @@ describe('purchasePlan', () => {
     expect(await purchase()).toEqual({outcome: 'pending'});
   });
 
+  test('delivers an undelivered purchase in place of charging again', async () => {
+    const {api, billing, purchase} = await startApp();
+    api.submitReceipt.mockRejectedValueOnce(new ConnectionError());
+    await purchase();
+    expect(await purchase()).toEqual({outcome: 'active'});
+    expect(billing.purchasedPlanIds).toHaveLength(1);
+  });
+
   test("reports the server's refusal", async () => {
     const {api, purchase} = await startApp();
     api.submitReceipt.mockRejectedValue(

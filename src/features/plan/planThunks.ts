@@ -46,15 +46,20 @@ export function deliverEntitlement({receipt}: Entitlement): PlanThunk {
   };
 }
 
-/** Pulls the plan, after the owner's phone has delivered any renewal. Never rejects. */
-export function refreshPlan(): AppThunk {
-  return async (dispatch, getState, {platform, sync}) => {
+/** Resolves to null for a member, and when the store reports no subscription or fails. */
+function deliverCurrentEntitlement(): AppThunk<Promise<PlanResult | null>> {
+  return async (dispatch, getState, {platform}) => {
     const entitlement = selectIsOwner(getState())
       ? await platform.billing.currentEntitlement().catch(() => null)
       : null;
-    if (entitlement) {
-      await dispatch(deliverEntitlement(entitlement));
-    }
+    return entitlement && dispatch(deliverEntitlement(entitlement));
+  };
+}
+
+/** Pulls the plan, after the owner's phone has delivered any renewal. Never rejects. */
+export function refreshPlan(): AppThunk {
+  return async (dispatch, _getState, {sync}) => {
+    await dispatch(deliverCurrentEntitlement());
     await sync.syncNow();
   };
 }
@@ -67,6 +72,11 @@ export function purchasePlan(planId: string): PlanThunk {
     // The pull may have delivered a purchase from another phone, which must not be paid twice.
     if (selectIsPro(getState())) {
       return {outcome: 'active'};
+    }
+    // Nor must an earlier purchase that is still undelivered.
+    const earlierResult = await dispatch(deliverCurrentEntitlement());
+    if (earlierResult && earlierResult.outcome !== 'failed') {
+      return earlierResult;
     }
     try {
       const purchase = await platform.billing.purchase(planId);

@@ -19,7 +19,7 @@ export function watchEntitlement({store, platform}: Runtime): Unsubscribe {
   // Each delivery makes every phone of the team pull, so an answered one is not repeated.
   const answeredDeliveries = new Set<string>();
 
-  async function deliverCurrentEntitlement(): Promise<void> {
+  async function deliverUnansweredReceipt(): Promise<void> {
     const entitlement = await platform.billing.currentEntitlement();
     if (!entitlement || targetWorkspaceId === null) {
       return;
@@ -37,7 +37,7 @@ export function watchEntitlement({store, platform}: Runtime): Unsubscribe {
   function startDelivery(): void {
     if (targetWorkspaceId !== null) {
       // A store that is unreachable now is queried again at the next trigger.
-      deliverCurrentEntitlement().catch(() => undefined);
+      deliverUnansweredReceipt().catch(() => undefined);
     }
   }
 

@@ -3,6 +3,7 @@ export const insights = {
   export: 'Export replacements',
   spendIn: 'Spend in {{month}}',
   replacementsIn: 'Replacements in {{month}}',
+  highest: 'Highest: {{value}}',
   spendChart: 'Spend per month',
   replacementChart: 'Replacements per month',
   replacementCount_one: '{{count}} replacement',
@@ -22,8 +23,8 @@ export const insights = {
     action: 'Go to your printers',
   },
   locked: {
-    title: 'See what printing costs you',
-    message: 'Insights is part of Pro. Replacements you log now will count.',
+    title: 'See what toner costs',
+    message: 'With Pro, every replacement you have logged counts here.',
     lapsedTitle: 'Insights is locked',
     lapsedMessage: 'Your Pro plan has ended. Your history is still here.',
     action: 'Unlock with Pro',

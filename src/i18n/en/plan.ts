@@ -14,9 +14,9 @@ export const plan = {
     lapsed: 'Pro ended on {{date}}',
   },
   paywall: {
-    subtitle: 'One subscription for your whole team',
-    headline: 'Hear about it before it runs out',
-    printerLimitHeadline: 'Add every printer you have',
+    subtitle: 'One plan for your whole team',
+    headline: 'Know before any printer runs out',
+    printerLimitHeadline: 'Track all your printers in one place',
     lapsed: 'Your printers and history are still here. Renew to get the rest back.',
     active: 'Your workspace has Pro',
     manage: 'A subscription is changed or cancelled in the store account that bought it.',

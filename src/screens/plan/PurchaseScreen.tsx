@@ -19,7 +19,7 @@ type BillingAction = 'purchase' | 'restore';
 
 /** The Paywall as the owner of a workspace without Pro sees it. */
 export function PurchaseScreen({headline}: {headline: string}): ReactElement {
-  const {t} = useTranslation('plan');
+  const {t} = useTranslation(['plan', 'common']);
   const dispatch = useAppDispatch();
   const formatPrice = usePriceFormatter();
   const isLapsed = useAppSelector(selectPlanStatus) === 'lapsed';
@@ -49,6 +49,10 @@ export function PurchaseScreen({headline}: {headline: string}): ReactElement {
     }
   }
 
+  function restorePlan(): Promise<void> {
+    return runAction('restore', restorePurchases());
+  }
+
   const footer = plan && (
     <>
       {failureMessage && <Banner tone="out" message={failureMessage} />}
@@ -57,6 +61,9 @@ export function PurchaseScreen({headline}: {headline: string}): ReactElement {
           icon="cloud-sync-outline"
           title={t('result.pendingTitle')}
           message={t('result.pending')}
+          actions={[
+            {label: t('common:retry'), isLoading: runningAction !== null, onPress: restorePlan},
+          ]}
         />
       ) : (
         <Button
@@ -92,7 +99,7 @@ export function PurchaseScreen({headline}: {headline: string}): ReactElement {
           label={t('restore')}
           isLoading={runningAction === 'restore'}
           isDisabled={runningAction !== null}
-          onPress={() => runAction('restore', restorePurchases())}
+          onPress={restorePlan}
         />
       </LegalLinks>
     </FormScreen>

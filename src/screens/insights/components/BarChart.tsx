@@ -27,8 +27,8 @@ interface BarChartProps {
   /** The last bar is highlighted. */
   bars: Bar[];
   height: number;
-  /** Labels the gridline at the highest value. */
-  formatValue(value: number): string;
+  /** Returns the label of the gridline at the highest value. */
+  formatMaxValue(value: number): string;
   onSelect?(key: string): void;
 }
 
@@ -36,7 +36,7 @@ export function BarChart({
   label,
   bars,
   height,
-  formatValue,
+  formatMaxValue,
   onSelect,
 }: BarChartProps): ReactElement {
   const styles = useStyles();
@@ -46,7 +46,7 @@ export function BarChart({
       {maxValue > 0 && (
         <View aria-hidden style={styles.gridline}>
           <Text variant="secondary" maxFontSizeMultiplier={1} style={styles.gridLabel}>
-            {formatValue(maxValue)}
+            {formatMaxValue(maxValue)}
           </Text>
         </View>
       )}
@@ -89,7 +89,7 @@ interface BarColumnProps {
 function BarColumn({bar, barHeight, columnHeight, isHighlighted}: BarColumnProps): ReactElement {
   const {colors, isDark} = useTheme();
   const top = columnHeight - barHeight;
-  const mutedOpacity = isDark ? 0.5 : 0.35;
+  const mutedOpacity = isDark ? 0.55 : 0.35;
   return (
     <>
       <Svg width="100%" height={columnHeight}>
@@ -123,7 +123,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.track,
   },
-  gridLabel: {fontSize: 12, textAlign: 'right', marginBottom: spacing.sm},
+  gridLabel: {fontSize: 12, textAlign: 'right', marginBottom: spacing.sm, marginTop: 2},
   columns: {flexDirection: 'row', marginHorizontal: -3},
   column: {flex: 1, gap: 6},
 }));

@@ -59,7 +59,7 @@ export function MonthCharts({
           label={t('spendChart')}
           bars={spendBars}
           height={112}
-          formatValue={formatMoney}
+          formatMaxValue={cents => t('highest', {value: formatMoney(cents)})}
           onSelect={onSelectMonth}
         />
         {spendBars.some(({hasMarker}) => hasMarker) && (
@@ -80,7 +80,7 @@ export function MonthCharts({
           label={t('replacementChart')}
           bars={replacementBars}
           height={48}
-          formatValue={String}
+          formatMaxValue={value => t('highest', {value})}
           onSelect={onSelectMonth}
         />
       </Card>
