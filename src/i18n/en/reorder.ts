@@ -34,11 +34,12 @@ export const reorder = {
   },
   part: {
     buy: 'Buy {{count}}',
-    cost: '{{count}} × {{unitCost}} = {{total}}',
+    cost_one: '{{total}}',
+    cost_other: '{{count}} × {{unitCost}} = {{total}}',
     costMissing: 'Cost missing',
   },
   sum: {
-    low: 'Low or out',
+    low: 'Low/out',
     minimum: 'Minimum',
     spares: 'Spares',
     onOrder: 'On order',
@@ -86,9 +87,9 @@ export const reorder = {
     emptyAction: 'Back to Reorder',
   },
   lowSoon: {
-    overdue: 'may be low by now',
-    days_one: 'low in about {{count}} day',
-    days_other: 'low in about {{count}} days',
+    overdue: 'May be low by now',
+    days_one: 'Low in about {{count}} day',
+    days_other: 'Low in about {{count}} days',
   },
   daysLeft: {
     overdue: 'May run out any day',

@@ -14,7 +14,7 @@ export function LowSoonRow({printer, cartridge, daysUntilLow}: LowSoonItem): Rea
       icon="clock-outline"
       tone="low"
       title={cartridge.part_number}
-      subtitle={[printer.name, cartridge.name, estimate].join(' · ')}
+      subtitle={`${printer.name} · ${cartridge.name}\n${estimate}`}
       onPress={() => navigation.navigate('PrinterDetail', {printerId: printer.id})}
     />
   );

@@ -8,7 +8,7 @@ import type {ReorderItem} from '../../../features/reorder/reorderSelectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {MIN_TARGET_SIZE, radii, spacing} from '../../../theme/tokens';
-import {OrderNote} from './OrderNote';
+import {OrderNote} from '../../stock/components/OrderNote';
 
 /** The spares and orders of a row's part. It opens the part's detail, which cancels an order. */
 export function PartNotes({cartridge, part}: Omit<ReorderItem, 'printer'>): ReactElement | null {

@@ -10,6 +10,7 @@ import {isBelowMinimum, type Part} from '../../../features/stock/parts';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {spacing} from '../../../theme/tokens';
 import {describePart} from '../describePart';
+import {OrderNote} from './OrderNote';
 import {PartTitle} from './PartTitle';
 import {buildSectionRows, type Row} from './RowList';
 
@@ -49,18 +50,16 @@ function PartRow({part}: {part: Part}): ReactElement {
       style={rowStyles.row}>
       <View style={styles.texts}>
         <PartTitle part={part} />
-        {(minimumLabel || orderLabel) && (
-          <View style={styles.badges}>
-            {minimumLabel && (
-              <Badge
-                label={minimumLabel}
-                tone={isShort ? 'low' : 'neutral'}
-                icon={isShort ? 'alert' : undefined}
-              />
-            )}
-            {orderLabel && <Badge label={orderLabel} icon="truck-outline" />}
+        {minimumLabel && (
+          <View style={styles.badge}>
+            <Badge
+              label={minimumLabel}
+              tone={isShort ? 'low' : 'neutral'}
+              icon={isShort ? 'alert' : undefined}
+            />
           </View>
         )}
+        {orderLabel && <OrderNote kind="partOrder" orders={part.orders} />}
       </View>
       <View style={styles.count}>
         <Text variant="figure" color={isShort ? 'low' : countColor}>
@@ -76,7 +75,7 @@ function PartRow({part}: {part: Part}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  texts: {flex: 1, gap: spacing.sm},
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  texts: {flex: 1, gap: spacing.xs},
+  badge: {flexDirection: 'row'},
   count: {alignItems: 'center', minWidth: 40},
 });

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Note} from '../../../components/Note';
 import {groupOrders, sumQuantities, type OpenOrder} from '../../../features/stock/openOrders';
-import {useOrigin} from '../../stock/hooks/useOrigin';
+import {useOrigin} from '../hooks/useOrigin';
 
 interface OrderNoteProps {
-  /** `ownOrder` is the row's tick, `partOrder` the part's lines, and `otherOrder` other rows' ticks. */
+  /** `ownOrder` is a cartridge's tick, `otherOrder` other cartridges' ticks, `partOrder` any order. */
   kind: 'ownOrder' | 'partOrder' | 'otherOrder';
   /** Oldest first, and not empty. */
   orders: OpenOrder[];
