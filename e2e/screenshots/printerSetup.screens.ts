@@ -87,7 +87,7 @@ test('find printers without a result', async ({backend, openPhone}) => {
     printerDiscovery.access = 'granted';
     lifecycle.setForeground(true);
   });
-  await expect(page.getByText('No printers found')).toBeVisible({timeout: 10_000});
+  await expect(page.getByText('No printers found')).toBeVisible();
   await captureScreen(page, 'find-printers-empty');
 });
 

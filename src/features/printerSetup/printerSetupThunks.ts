@@ -62,19 +62,24 @@ function buildCartridges({drafts, test}: PrinterSetup): ImportedCartridge[] {
     });
 }
 
-/** Stores the test as the printer's latest read. */
+/**
+ * Stores the test as the printer's latest read. Existing cartridges get the time of the test, so
+ * that a level entered since then wins. The printer and the new cartridges get `savedAt`, because
+ * the server ignores a read that is older than their creation.
+ */
 function buildTestEdits(
   state: RootState,
   printer: Printer,
   newCartridges: ImportedCartridge[],
   {reading, at}: TestedReading,
+  savedAt: string,
 ): Edit[] {
   const {input, indexEdits} = buildReadingEdits(state, printer, reading, at);
   const unreportedLevels = newCartridges
     .filter(({marker_index, level_pct}) => marker_index !== null && level_pct === undefined)
     .map(({id}) => ({id: createId(), cartridge_id: id, level_pct: null}));
-  const levels = [...input.levels, ...unreportedLevels];
-  return [...indexEdits, {type: 'addPrinterReads', body: [{...input, levels}]}];
+  const body = [input, {...input, at: savedAt, levels: unreportedLevels}];
+  return [...indexEdits, {type: 'addPrinterReads', body}];
 }
 
 /** The printer's screen shows this read's progress and result, and offers to repeat it. */
@@ -93,7 +98,9 @@ export function addPrinter(setup: PrinterSetup): AppThunk<Promise<string>> {
     const printer = buildPrinterRecord(input, updated_at);
     await sync.saveEdits([
       {type: 'importPrinters', body: {printers: [input], updated_at}},
-      ...(setup.test ? buildTestEdits(state, printer, input.cartridges, setup.test) : []),
+      ...(setup.test
+        ? buildTestEdits(state, printer, input.cartridges, setup.test, updated_at)
+        : []),
     ]);
     if (setup.test) {
       dispatch(readFinished({printerId: printer.id, error: null, reading: setup.test.reading}));
@@ -124,7 +131,7 @@ export function editPrinter(
       edits.push({type: 'importPrinters', body: {printers: [{id, name, cartridges}], updated_at}});
     }
     if (setup.test) {
-      edits.push(...buildTestEdits(state, printer, cartridges, setup.test));
+      edits.push(...buildTestEdits(state, printer, cartridges, setup.test, updated_at));
     }
     await sync.saveEdits(edits);
     const hasNewConnection = ['auto_read', 'ip_address', 'snmp_community'].some(
