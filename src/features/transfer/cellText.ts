@@ -7,6 +7,7 @@ export const NO_CARTRIDGES_MARKER = '(no cartridges)';
 const SPECIAL_TEXTS = {
   placeholder: '#?n/?a|n\\.a\\.|none|null|nan|nil|unknown|tb[acd]|[-–—]+|\\?+',
   noCartridges: '\\(no cartridges\\)',
+  totalLabel: '(?:(?:grand |sub-? ?)?totals?|sum|summe|gesamt|average)(?:[ :].*)?|.* total:?',
   ditto: '["〃]|ditto|same as above',
   formulaError: '#(?:ref!|value!|name\\?|div/0!|num!|null!|error!|#+)',
   convertedNumber:
@@ -34,7 +35,7 @@ export const ESCAPE_PATTERN = new RegExp(
   'i',
 );
 
-export const EMPTY_CELL: Cell = {text: '', kind: 'empty'};
+const EMPTY_CELL: Cell = {text: '', kind: 'empty'};
 
 /** Replaces line breaks and no-break spaces with a space, and removes zero-width spaces. */
 export function cleanText(rawText: string): string {
@@ -65,5 +66,6 @@ export function getNameKey(name: string | null): string {
   return cleanText(name ?? '')
     .normalize('NFKC')
     .replace(/\s+/g, ' ')
+    .replace(/(\w)[.,]$/, '$1')
     .toLowerCase();
 }

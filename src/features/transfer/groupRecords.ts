@@ -1,7 +1,7 @@
 // Decides which rows describe the same printer.
 import {groupBy} from '../../utils/collections';
 import {getNameKey, type Cell} from './cellText';
-import {getFieldLabel} from './columns';
+import {getFieldLabel, PRINTER_FIELDS} from './columns';
 import type {RowRecord} from './readRecords';
 import {createMessage, type Report} from './rowMessages';
 
@@ -26,6 +26,13 @@ function hasRepeatedNames(records: RowRecord[]): boolean {
   });
 }
 
+function describesOtherPrinter(record: RowRecord, source: RowRecord): boolean {
+  return PRINTER_FIELDS.some(field => {
+    const key = getCellKey(record.cells[field]);
+    return key !== '' && key !== getCellKey(source.cells[field]);
+  });
+}
+
 /** Where the file names each printer once, a row without a name continues the printer above it. */
 function fillPrinterNames(records: RowRecord[], report: Report): RowRecord[] {
   const canContinue = !hasRepeatedNames(records);
@@ -34,15 +41,10 @@ function fillPrinterNames(records: RowRecord[], report: Report): RowRecord[] {
   let continuedCount = 0;
   for (const record of records) {
     const {row, cells} = record;
-    const locationKey = getCellKey(cells.location);
     if (cells.printer.kind !== 'empty') {
       source = record;
       namedRecords.push(record);
-    } else if (
-      canContinue &&
-      source &&
-      (locationKey === '' || locationKey === getCellKey(source.cells.location))
-    ) {
+    } else if (canContinue && source && !describesOtherPrinter(record, source)) {
       const {printer, printerTag, location} = source.cells;
       namedRecords.push({...record, cells: {...cells, printer, printerTag, location}});
       continuedCount += 1;

@@ -28,6 +28,7 @@ describe('values', () => {
     ['$80.00', 'unit_cost', 'A,Black,X1,,$80.00,', '80.00'],
     ['a decimal comma', 'unit_cost', 'A,Black,X1,,"1\u202F280,5 €",', '1280.50'],
     ['n/a', 'unit_cost', 'A,Black,X1,,n/a,', null],
+    ['full-width digits', 'unit_cost', 'A,Black,X1,,８０．５０,', '80.50'],
     ['leading zeros', 'part_number', 'A,Black,00123', '00123'],
     ['a text formula', 'part_number', 'A,Black,="00123"', '00123'],
     ['a text apostrophe', 'part_number', "A,Black,'00123", '00123'],
@@ -103,6 +104,12 @@ describe('columns', () => {
     expect(errors).toEqual([matchMessage(1, 'Cost (D), Price (E)')]);
   });
 
+  it('takes the currency from a row of units', () => {
+    const parsed = parseCsvLines(VALUE_HEADER, ',,,%,EUR,%', 'A,Black,X1,20,80,50');
+
+    expect(parsed).toMatchObject({currencyMark: 'EUR', errors: []});
+  });
+
   it('notes an unknown column', () => {
     const {notices} = parseCsvLines(`${SHORT_HEADER},Owner`, 'A,Black,X1,Sam');
 
@@ -147,6 +154,7 @@ describe('printers', () => {
     ['merged cells', ['A,Hall,Black,X1', ',,Cyan,X2']],
     ['a heading row', ['A,Hall,,', ',,Black,X1', ',,Cyan,X2']],
     ['a location on the first row only', ['A,Hall,Black,X1', 'A,,Cyan,X2']],
+    ['a stray full stop', ['A,Hall,Black,X1', 'A,Hall.,Cyan,X2']],
     ['other letter case', ['A,Hall,Black,X1', 'a,HALL,Cyan,X2']],
   ])('reads one printer from %s', (_name, lines) => {
     expect(listPrinters(parseCsvLines(LOCATED_HEADER, ...lines).printers)).toEqual([

@@ -113,8 +113,7 @@ export function parsePrinter(
     }
   }
   // A malformed first row may have held the only copy of the printer's fields.
-  const hasLostFields = records[0].isMalformed && fields?.location === null;
-  if (!fields || hasLostFields || (cartridges.length === 0 && !isDeclaredEmpty)) {
+  if (!fields || records[0].isMalformed || (cartridges.length === 0 && !isDeclaredEmpty)) {
     return null;
   }
   reportIdenticalCartridges(cartridges, report);

@@ -1,6 +1,6 @@
 // Separates a table's data rows from its notes, totals, repeated headers and malformed rows.
 import {hasSameItems} from '../../utils/collections';
-import {EMPTY_CELL, getNameKey, parseCell, type Cell} from './cellText';
+import {getNameKey, NO_CARTRIDGES_MARKER, parseCell, type Cell} from './cellText';
 import {countRecognizedFields, FIELDS, type ColumnMapping, type Field} from './columns';
 import {countFilledCells, type Table, type TableRow} from './readTable';
 import {createMessage, type Report} from './rowMessages';
@@ -12,9 +12,9 @@ export interface RowRecord {
   isMalformed: boolean;
 }
 
-const TOTAL_PATTERN = /^(?:(?:grand |sub-? ?)?totals?|sum|summe|gesamt|average)\b|\btotal:?$/i;
 const NOTE_PATTERN = /^(?:[#*] |\/\/|(?:notes?|source|n\.?b\.?)\s*:|page \d)/i;
 const RULE_PATTERN = /^[-=_*]{3,}$/;
+const NUMERIC_FIELDS: Field[] = ['ipAddress', 'threshold', 'unitCost', 'level'];
 const MIN_OTHER_HEADER_FIELD_COUNT = 3;
 
 function getCell({cells}: TableRow, [columnIndex]: number[]): string {
@@ -23,7 +23,7 @@ function getCell({cells}: TableRow, [columnIndex]: number[]): string {
 
 /** A label such as "Total", with nothing but counts in the cartridge and part number columns. */
 function isTotalRow(tableRow: TableRow, mapping: ColumnMapping): boolean {
-  const label = tableRow.cells.find(cell => TOTAL_PATTERN.test(cell));
+  const label = tableRow.cells.find(cell => parseCell(cell).kind === 'totalLabel');
   return (
     label !== undefined &&
     [mapping.cartridge, mapping.partNumber]
@@ -75,8 +75,10 @@ function getHeaderKeys(cells: string[]): string[] {
 }
 
 function isHeaderRow(tableRow: TableRow, {header}: Table, mapping: ColumnMapping): boolean {
-  // Part numbers almost always hold a digit, which spares most rows the header lookups.
-  if (/\d/.test(getCell(tableRow, mapping.partNumber))) {
+  const isData =
+    /\d/.test(getCell(tableRow, mapping.partNumber) + getCell(tableRow, mapping.threshold)) ||
+    getCell(tableRow, mapping.cartridge) === NO_CARTRIDGES_MARKER;
+  if (isData) {
     return false;
   }
   return (
@@ -88,8 +90,9 @@ function isHeaderRow(tableRow: TableRow, {header}: Table, mapping: ColumnMapping
 function createRecord(tableRow: TableRow, mapping: ColumnMapping, isMalformed: boolean): RowRecord {
   const cells = {} as Record<Field, Cell>;
   for (const field of FIELDS) {
-    const isUsable = !isMalformed || field === 'printer';
-    cells[field] = isUsable ? parseCell(getCell(tableRow, mapping[field])) : EMPTY_CELL;
+    const text = !isMalformed || field === 'printer' ? getCell(tableRow, mapping[field]) : '';
+    // NFKC maps full-width digits and signs to ASCII.
+    cells[field] = parseCell(NUMERIC_FIELDS.includes(field) ? text.normalize('NFKC') : text);
   }
   return {row: tableRow.row, cells, isMalformed};
 }

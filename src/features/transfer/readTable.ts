@@ -14,6 +14,9 @@ const MIN_HEADER_FIELD_COUNT = 2;
 /** Excel's delimiter hint. Excel hides this line, so it has no row number. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=[^\n]*\n/i;
 
+/** A cell of a row of units below the header. The group is the unit without its brackets. */
+const UNIT_PATTERN = /^[([]?([%$€£¥₹-]|[A-Z]{3}|)[)\]]?$/;
+
 export interface TableRow {
   /** The row number that a spreadsheet shows. */
   row: number;
@@ -66,6 +69,19 @@ function findHeader(text: string): HeaderCandidate {
   return recognized[0] ?? candidates.sort((left, right) => right.cellCount - left.cellCount)[0];
 }
 
+/** Moves a row of units into the header, so that "Cost" above "EUR" becomes "Cost (EUR)". */
+function mergeUnitRow(table: Table): Table {
+  const [unitRow, ...rows] = table.rows;
+  const units = unitRow?.cells.map(cell => UNIT_PATTERN.exec(cell)?.[1]);
+  if (!units || units[0] !== '' || units.includes(undefined)) {
+    return table;
+  }
+  const cells = table.header.cells.map((name, index) =>
+    units[index] && units[index] !== '-' ? `${name} (${units[index]})` : name,
+  );
+  return {...table, header: {...table.header, cells}, rows};
+}
+
 function createFailure(error: RowMessage): TableResult {
   return {table: null, error};
 }
@@ -99,7 +115,7 @@ export function readTable(bytes: Uint8Array): TableResult {
     return createFailure(createMessage(null, 'tooManyRows'));
   }
   const isHeaderRecognized = fieldCount >= MIN_HEADER_FIELD_COUNT;
-  return {table: {delimiter, header, isHeaderRecognized, rows}, error: null};
+  return {table: mergeUnitRow({delimiter, header, isHeaderRecognized, rows}), error: null};
 }
 
 /** The same table with its header row read as data. */

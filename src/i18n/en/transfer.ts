@@ -86,7 +86,7 @@ export const transfer = {
     existingPrinter: 'Adds to your printer',
     autoRead: 'Auto',
     errorsHint:
-      'Rows with a problem are left out. You can fix them and import the file again: nothing is added twice.',
+      'A problem leaves out its row, or the whole printer if it is about the printer. You can fix it and import the file again: nothing is added twice.',
     skippedHint: 'These are in your workspace already, and stay as they are.',
     upToDateTitle: 'Nothing new in this file',
     upToDate: 'Everything in it is already in your workspace.',
