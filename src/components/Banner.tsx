@@ -39,10 +39,10 @@ export function Banner({
 }: BannerProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const tint = getTint(colors[tone]);
+  // The tint of the dark amber that `low` text needs is brown, so warnings have their own surface.
+  const backgroundColor = tone === 'low' ? colors.lowSurface : getTint(colors[tone]);
   return (
-    <View
-      style={[styles.banner, isStrip && styles.strip, {backgroundColor: getTint(colors[tone])}]}>
+    <View style={[styles.banner, isStrip && styles.strip, {backgroundColor}]}>
       <Icon name={icon} size={isStrip ? 18 : 20} color={tone} />
       <View style={styles.body}>
         <View accessible role={tone === 'out' ? 'alert' : 'status'} aria-live="polite">
@@ -78,7 +78,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.button,
-    overflow: 'hidden',
   },
   strip: {paddingVertical: spacing.sm, paddingHorizontal: spacing.lg, borderRadius: 0},
   body: {flex: 1},

@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {inkColors} from '../theme/supplyColors';
 import {useTheme} from '../theme/ThemeProvider';
 import {getTint, type Theme} from '../theme/themes';
+
+/** Below this height the drawing shrinks, which keeps an empty state's action on screen. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 const {cyan, magenta, yellow} = inkColors;
 
@@ -114,9 +117,10 @@ export type IllustrationName = keyof typeof drawings;
 
 export function Illustration({name}: {name: IllustrationName}): ReactElement {
   const {colors} = useTheme();
+  const scale = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 0.7 : 1;
   return (
     <View aria-hidden>
-      <Svg width={160} height={128} viewBox="0 0 160 128">
+      <Svg width={160 * scale} height={128 * scale} viewBox="0 0 160 128">
         <Circle cx={80} cy={64} r={62} fill={getTint(colors.accent)} />
         <Circle cx={14} cy={34} r={4} fill={cyan} />
         <Circle cx={146} cy={28} r={3} fill={magenta} />

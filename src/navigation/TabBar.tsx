@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
@@ -63,7 +63,8 @@ function Tab({name, isActive, count, onPress}: TabProps): ReactElement {
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}>
-      <View style={[styles.iconShape, isActive && styles.activeIconShape]}>
+      <View style={styles.iconArea}>
+        {isActive && <View style={[StyleSheet.absoluteFill, styles.activeShape]} />}
         <Icon name={tabIcons[name][isActive ? 'active' : 'inactive']} size={24} color={color} />
         {count > 0 && (
           <View style={styles.count}>
@@ -93,14 +94,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.card,
   },
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm},
-  iconShape: {
-    width: 56,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.button,
-  },
-  activeIconShape: {backgroundColor: getTint(colors.accent)},
+  iconArea: {width: 56, height: 32, alignItems: 'center', justifyContent: 'center'},
+  activeShape: {borderRadius: radii.button, backgroundColor: getTint(colors.accent)},
   count: {
     position: 'absolute',
     top: -4,

@@ -41,6 +41,10 @@ describe.each([
     );
   });
 
+  test.each(['low', 'accent', 'text'] as const)('%s has a contrast of 4.5 on a warning', name => {
+    expect(getContrast(colors[name], colors.lowSurface)).toBeGreaterThanOrEqual(4.5);
+  });
+
   test("the header's subtitle has a contrast of 4.5", () => {
     expect(getContrast(colors.onPrimarySecondary, colors.header)).toBeGreaterThanOrEqual(4.5);
   });

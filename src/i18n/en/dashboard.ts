@@ -1,9 +1,9 @@
 export const dashboard = {
   printerCount_one: '{{count}} printer',
   printerCount_other: '{{count}} printers',
-  reorderCount_zero: 'nothing to reorder',
-  reorderCount_one: '{{count}} cartridge to reorder',
-  reorderCount_other: '{{count}} cartridges to reorder',
+  reorderCount_zero: 'all stocked',
+  reorderCount_one: '{{count}} to reorder',
+  reorderCount_other: '{{count}} to reorder',
   addPrinter: 'Add printer',
   refresh: 'Refresh levels',
   search: {

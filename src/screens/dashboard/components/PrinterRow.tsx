@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {IconBox} from '../../../components/IconBox';
 import {Note} from '../../../components/Note';
@@ -19,6 +19,9 @@ import {joinTexts} from '../../../utils/joinTexts';
 import {usePrinterActions} from '../../printer/usePrinterActions';
 import {LevelGrid} from './LevelGrid';
 
+/** Scaled with the font, so that large text moves the status to a second line. */
+const MIN_TITLE_WIDTH = 96;
+
 interface PrinterRowProps {
   summary: PrinterSummary;
   now: number;
@@ -26,6 +29,7 @@ interface PrinterRowProps {
 
 function UnmemoizedPrinterRow({summary, now}: PrinterRowProps): ReactElement {
   const {t} = useTranslation(['dashboard', 'cartridge']);
+  const {fontScale} = useWindowDimensions();
   const navigation = useAppNavigation();
   const {printer, cartridges, counts, worstStatus} = summary;
   const {edit, duplicate, remove} = usePrinterActions(printer);
@@ -57,7 +61,7 @@ function UnmemoizedPrinterRow({summary, now}: PrinterRowProps): ReactElement {
       <Card>
         <View style={styles.heading}>
           <IconBox icon="printer" />
-          <View style={styles.titles}>
+          <View style={[styles.titles, {minWidth: MIN_TITLE_WIDTH * fontScale}]}>
             <Text variant="rowTitle" numberOfLines={2}>
               {printer.name}
             </Text>
@@ -92,7 +96,7 @@ function getLatestUpdated(cartridges: Cartridge[]): Cartridge | undefined {
 }
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md},
   titles: {flex: 1},
   footer: {gap: spacing.xs, marginTop: -spacing.xs},
   facts: {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ColorDot} from '../../../components/ColorDot';
 import {LevelBar} from '../../../components/LevelBar';
 import {Note} from '../../../components/Note';
@@ -15,6 +15,9 @@ import {getStatus} from '../../../sync/cartridgeRules';
 import {COMPACT_FONT_SCALE, MIN_TARGET_SIZE, spacing} from '../../../theme/tokens';
 import {formatAge} from '../../../utils/dates';
 import {joinTexts} from '../../../utils/joinTexts';
+
+/** Scaled with the font, so that large text moves the status and level to a second line. */
+const MIN_NAME_WIDTH = 80;
 
 interface CartridgeLevelProps {
   cartridge: Cartridge;
@@ -32,6 +35,7 @@ export function CartridgeLevel({
 }: CartridgeLevelProps): ReactElement {
   const {t} = useTranslation(['cartridge', 'common']);
   const spareCount = useAppSelector(state => selectSpareCount(state, cartridge.part_number));
+  const {fontScale} = useWindowDimensions();
   const status = getStatus(cartridge);
   const supply = {color: cartridge.color, supplyType: cartridge.supply_type};
   const daysLeft = getDaysLeft(cartridge, now);
@@ -70,7 +74,7 @@ export function CartridgeLevel({
       style={styles.content}>
       <View style={styles.heading}>
         <ColorDot {...supply} />
-        <View style={styles.names}>
+        <View style={[styles.names, {minWidth: MIN_NAME_WIDTH * fontScale}]}>
           <Text variant="rowTitle" style={styles.name}>
             {cartridge.name}
           </Text>
@@ -96,7 +100,7 @@ export function CartridgeLevel({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.md},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm},
   names: {
     flex: 1,
     flexDirection: 'row',
