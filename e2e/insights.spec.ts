@@ -49,7 +49,7 @@ test("a bar opens its month's spend by location", async ({backend, openPhone}) =
   await openTab(page, 'Insights');
 
   await page.getByRole('group', {name: 'Spend per month'}).getByRole('button').last().click();
-  await page.getByRole('radio', {name: 'Locations'}).click();
+  await page.getByRole('radio', {name: 'By location'}).click();
 
   await expect(page.getByText('Reception', {exact: true}).filter({visible: true})).toBeVisible();
 });

@@ -86,9 +86,11 @@ test('insights', async ({backend, openPhone}) => {
   await openTab(page, 'Insights');
   await captureScreen(page, 'insights');
   await captureScreen(page, 'insights-intervals', scrollTo(page, /^Average days/));
-  await getButton(page, /^Spend in/).click();
+  await getButton(page, /, [3-9] replacements$/)
+    .last()
+    .click();
   await captureScreen(page, 'month-replacements');
-  await page.getByRole('radio', {name: 'Printers'}).click();
+  await page.getByRole('radio', {name: 'By printer'}).click();
   await captureScreen(page, 'month-printers');
 });
 

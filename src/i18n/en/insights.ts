@@ -10,6 +10,7 @@ export const insights = {
   replacementCount_other: '{{count}} replacements',
   missingCount_one: '{{count}} cost missing',
   missingCount_other: '{{count}} costs missing',
+  missingIn: 'Cost missing in {{month}}',
   intervals: {
     label: 'Average days between replacements',
     days_one: '{{count}} day',
@@ -36,7 +37,7 @@ export const insights = {
     previous: 'Previous month',
     next: 'Next month',
     view: 'Show',
-    views: {replacements: 'Replacements', printers: 'Printers', locations: 'Locations'},
+    views: {replacements: 'All', printers: 'By printer', locations: 'By location'},
     noLocation: 'No location',
     costMissing: 'Cost missing',
     missingMessage_one: 'It counts as zero until you add it.',

@@ -54,6 +54,12 @@ describe('Insights', () => {
     expect(screen.getByDisplayValue('Invoice pending')).toBeVisible();
   });
 
+  test('leads to an earlier month with a missing cost', async () => {
+    await renderInsights([{cost: null, replaced_on: `${lastMonth}-05`}]);
+    fireEvent.press(getButton(/^Cost missing in/));
+    expect(screen.getByRole('heading', {name: lastMonthName})).toBeVisible();
+  });
+
   test('opens the export sheet from the header', async () => {
     await renderInsights([{}]);
     fireEvent.press(getButton('Export replacements'));
@@ -90,8 +96,8 @@ describe('Month detail', () => {
   });
 
   test.each([
-    ['Printers', 'Front desk'],
-    ['Locations', 'Reception'],
+    ['By printer', 'Front desk'],
+    ['By location', 'Reception'],
   ])('groups the spend under %s', async (name, expectedGroup) => {
     await openLastMonth();
     fireEvent.press(screen.getByRole('radio', {name}));

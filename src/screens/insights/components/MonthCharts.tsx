@@ -8,7 +8,7 @@ import {Touchable} from '../../../components/Touchable';
 import type {MonthSpend} from '../../../features/insights/buildInsights';
 import {formatMonth} from '../../../features/insights/months';
 import {useMoneyFormatter} from '../../../hooks/useMoneyFormatter';
-import {spacing} from '../../../theme/tokens';
+import {MIN_TARGET_SIZE, spacing} from '../../../theme/tokens';
 import {joinTexts} from '../../../utils/joinTexts';
 import {BarChart, type Bar} from './BarChart';
 
@@ -62,12 +62,7 @@ export function MonthCharts({
           formatMaxValue={cents => t('highest', {value: formatMoney(cents)})}
           onSelect={onSelectMonth}
         />
-        {spendBars.some(({hasMarker}) => hasMarker) && (
-          <View aria-hidden style={styles.legend}>
-            <Icon name="circle" size={7} color="low" />
-            <Text variant="secondary">{t('month.costMissing')}</Text>
-          </View>
-        )}
+        {onSelectMonth && <MissingCostLegend months={months} onSelectMonth={onSelectMonth} />}
       </Card>
       <Card style={styles.card}>
         <ChartHeading
@@ -85,6 +80,27 @@ export function MonthCharts({
         />
       </Card>
     </>
+  );
+}
+
+type MissingCostLegendProps = Required<Pick<MonthChartsProps, 'months' | 'onSelectMonth'>>;
+
+/** Explains the bars' markers, and opens the latest month that has one. */
+function MissingCostLegend({months, onSelectMonth}: MissingCostLegendProps): ReactElement | null {
+  const {t} = useTranslation('insights');
+  const latest = months.filter(({missingCostCount}) => missingCostCount > 0).at(-1);
+  if (!latest) {
+    return null;
+  }
+  const label = t('missingIn', {month: formatMonth(latest.month, 'name')});
+  return (
+    <Touchable aria-label={label} onPress={() => onSelectMonth(latest.month)} style={styles.legend}>
+      <Icon name="circle" size={7} color="low" />
+      <Text variant="secondaryStrong" color="low" style={styles.shrink}>
+        {label}
+      </Text>
+      <Icon name="chevron-right" size={16} color="low" />
+    </Touchable>
   );
 }
 
@@ -132,5 +148,11 @@ const styles = StyleSheet.create({
   },
   figure: {flexDirection: 'row', alignItems: 'center'},
   shrink: {flexShrink: 1},
-  legend: {flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.sm},
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: MIN_TARGET_SIZE,
+    marginBottom: -spacing.sm,
+  },
 });
