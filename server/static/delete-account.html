@@ -43,7 +43,7 @@
       <section>
         <ol>
           <li>Open <strong>Settings</strong>.</li>
-          <li>Tap <strong>Delete account</strong> and confirm.</li>
+          <li>Tap <strong>Delete my account</strong> and confirm.</li>
         </ol>
         <p>
           This deletes your e-mail address and signs you out on every phone. What you entered stays
