@@ -57,7 +57,8 @@
       <section>
         <p>
           The app keeps an encrypted copy of your workspace so that it works offline, and erases
-          that copy when you sign out.
+          that copy when you sign out. Changes that haven't synced stay on the phone until you sign
+          in again.
         </p>
         <p>
           It uses your local network only to find printers and read their levels. It doesn't see

@@ -113,7 +113,7 @@ fn render_member_page(member: &Member) -> HttpResponse {
     let address = format!("<strong>{}</strong>", escape_fmt(member.email.as_str()));
     let (title, content) = if member.email_alerts {
         (
-            "Stop low-stock e-mails?",
+            "Unsubscribe?",
             format!(
                 "<p>Tonerly e-mails {address} when cartridges run low. \
                  Stopping this doesn't affect your teammates or the alerts on your phone.</p>\

@@ -1,7 +1,9 @@
+use reqwest::Method;
 use serde_json::{Value, json};
 
 use crate::support::{
     client::{TestClient, TestResponse},
+    inventory::{build_order_line, build_printer, format_minute, generate_id},
     server::TestServer,
     team::{MEMBER, OTHER_OWNER, OWNER},
 };
@@ -45,6 +47,17 @@ async fn new_user_joins_at_sign_in_and_is_told_the_owner() {
 }
 
 #[actix_web::test]
+async fn join_reaches_the_next_pull_of_the_owner() {
+    let (server, owner) = start_with_invitation(MEMBER).await;
+    let cursor = owner.pull_snapshot().await["revision"].take();
+    server.sign_in(MEMBER).await;
+    assert_eq!(
+        owner.pull_changes(&cursor).await["members"][0]["status"],
+        "active"
+    );
+}
+
+#[actix_web::test]
 async fn later_sign_in_reports_no_join() {
     let (server, _owner) = start_with_invitation(MEMBER).await;
     server.sign_in(MEMBER).await;
@@ -60,6 +73,44 @@ async fn user_with_an_empty_workspace_joins_at_sign_in() {
         .await;
     assert_eq!(member.session["joined_owner_email"], OWNER);
     assert_eq!(server.database.count_rows("workspaces"), 1);
+}
+
+#[actix_web::test]
+async fn owner_with_any_record_is_not_moved() {
+    let server = TestServer::start().await;
+    let inviter = server.sign_in(OWNER).await;
+    let (id, at) = (generate_id(), format_minute(0));
+    let movement =
+        json!({"id": id, "part_number": "A1", "reason": "adjusted", "quantity": 1, "at": at});
+    let minimum = json!({"part_number": "A1", "minimum": 1, "updated_at": at});
+    let writes = [
+        (Method::PUT, format!("/printers/{id}"), build_printer()),
+        (
+            Method::POST,
+            "/order-lines".to_owned(),
+            json!([build_order_line(&id)]),
+        ),
+        (
+            Method::POST,
+            "/stock-movements".to_owned(),
+            json!([movement]),
+        ),
+        (Method::PUT, format!("/part-minimums/{id}"), minimum),
+    ];
+    for (index, (method, path, body)) in writes.into_iter().enumerate() {
+        let email = format!("user{index}@example.com");
+        let owner = server.sign_in(&email).await;
+        owner
+            .send_with_key(method, &path, &body, &id)
+            .await
+            .expect_success();
+        let invited = server.add_member(&inviter, &email).await;
+        assert_eq!(
+            list_invitations(&invited).await[0]["requirement"],
+            "delete_workspace",
+            "{path}"
+        );
+    }
 }
 
 #[actix_web::test]

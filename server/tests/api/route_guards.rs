@@ -6,6 +6,7 @@ use crate::support::{
     populated_workspace::{PRIVATE_TEXT, PopulatedWorkspace},
     route_cases::{RouteCase, list_operations, list_protected_operations},
     server::TestServer,
+    team::OWNER,
 };
 
 async fn start_with_target() -> (TestServer, PopulatedWorkspace) {
@@ -35,17 +36,23 @@ fn only_sign_in_and_health_are_public() {
 }
 
 #[actix_web::test]
-async fn every_protected_route_refuses_a_missing_token() {
+async fn every_protected_route_refuses_a_missing_or_wrongly_signed_token() {
     let (server, target) = start_with_target().await;
+    let other_secret = [("JWT_SECRET", "another-secret-0123456789abcdef0123")];
+    let other_server = TestServer::start_on(server.database.clone(), &other_secret).await;
+    let wrongly_signed = server
+        .anonymous
+        .with_session(other_server.sign_in(OWNER).await.session);
     for operation in list_protected_operations() {
-        let response = RouteCase::build(&operation, &target)
-            .send_request(&server.anonymous)
-            .await;
-        assert_eq!(
-            response.status, 401,
-            "{} {}",
-            operation.method, operation.path
-        );
+        let case = RouteCase::build(&operation, &target);
+        for client in [&server.anonymous, &wrongly_signed] {
+            let response = case.send_request(client).await;
+            assert_eq!(
+                response.status, 401,
+                "{} {}",
+                operation.method, operation.path
+            );
+        }
     }
 }
 

@@ -2,10 +2,7 @@ use reqwest::Method;
 use serde_json::{Value, json};
 use tonerly_server::values::{Id, Instant};
 
-use super::{
-    client::{TestClient, TestResponse},
-    server::TestServer,
-};
+use super::{client::TestClient, inventory::generate_id, server::TestServer};
 
 /// Every text field of a `PopulatedWorkspace` holds it.
 pub const PRIVATE_TEXT: &str = "confidential";
@@ -51,9 +48,9 @@ impl PopulatedWorkspace {
             .await
             .expect_success();
         for (method, path, body) in workspace.list_member_writes() {
-            let request = workspace.member.build_request(method, &path);
-            let request = request.header("Idempotency-Key", Id::generate().to_string());
-            TestResponse::receive(request.json(&body))
+            workspace
+                .member
+                .send_with_key(method, &path, &body, &generate_id())
                 .await
                 .expect_success();
         }
