@@ -51,10 +51,9 @@ export const autoRead = {
   },
   mismatch: {
     title: 'A different printer answered',
-    message:
-      'Another printer now has the address {{address}}, so no levels were saved. Did yours move, or did this one replace it?',
+    message: 'No levels were saved from {{address}}. Did yours move, or did this one replace it?',
     namedMessage:
-      'Another printer ({{device}}) now has the address {{address}}, so no levels were saved. Did yours move, or did this one replace it?',
+      '{{device}} is now at {{address}}, so no levels were saved. Did yours move, or did this one replace it?',
     accept: 'Use this printer',
     accepted: 'Reading the new printer. Check that the part numbers still fit.',
   },

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {selectLatestReading} from '../../../features/autoRead/autoReadSelectors';
 import {flagCompatibleMarkers} from '../../../features/autoRead/matchMarkers';
-import {matchReading} from '../../../features/autoRead/readEdits';
+import {isOtherDevice, matchReading} from '../../../features/autoRead/readEdits';
 import {selectPrinterCartridges} from '../../../features/cartridges/cartridgeSelectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../hooks/useStore';
@@ -16,7 +16,7 @@ export function MatchingNotice({printer}: {printer: Printer}): ReactElement | nu
   const printerId = printer.id;
   const reading = useAppSelector(state => selectLatestReading(state, printerId));
   const cartridges = useAppSelector(state => selectPrinterCartridges(state, printerId));
-  if (!reading) {
+  if (!reading || isOtherDevice(printer, reading)) {
     return null;
   }
   if (cartridges.length === 0) {

@@ -37,7 +37,7 @@ export function DraftList({markers = []}: {markers?: Marker[]}): ReactElement {
           label={joinTexts([name, partNumber, marker && formatMarkerLevel(marker)], ', ')}
           isChecked={isSelected}
           onChange={isChecked => setFieldValue(`drafts.${index}.isSelected`, isChecked)}>
-          <SupplySummary {...{name, partNumber, marker, color}} supplyType={supply_type} />
+          <SupplySummary {...{name, marker, color}} detail={partNumber} supplyType={supply_type} />
         </Checkbox>
         {hasField && (
           <View style={[styles.field, marker && styles.fieldUnderBar]}>

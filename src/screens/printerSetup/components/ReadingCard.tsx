@@ -66,7 +66,7 @@ export function ReadingCard({reading, printer}: ReadingCardProps): ReactElement 
               <View
                 key={markerIndex}
                 accessible
-                accessibilityHint={t('result.tracked')}
+
                 style={styles.trackedRow}>
                 <View style={styles.trackedIcon}>
                   <Icon name="link-variant" color="ok" size={22} />
@@ -74,7 +74,7 @@ export function ReadingCard({reading, printer}: ReadingCardProps): ReactElement 
                 <View style={styles.trackedContent}>
                   <SupplySummary
                     name={cartridges[cartridgeIndex].name}
-                    partNumber={cartridges[cartridgeIndex].part_number}
+                    detail={t('result.tracked')}
                     marker={markers[markerIndex]}
                   />
                 </View>

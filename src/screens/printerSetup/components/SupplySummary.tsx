@@ -10,14 +10,14 @@ import {spacing} from '../../../theme/tokens';
 
 interface SupplySummaryProps extends SupplyAppearance {
   name: string;
-  partNumber?: string;
+  detail?: string;
   marker?: Marker;
 }
 
 /** A supply's name above its reported level, or beside its colour when there is no marker. */
 export function SupplySummary({
   name,
-  partNumber,
+  detail,
   marker,
   ...appearance
 }: SupplySummaryProps): ReactElement {
@@ -27,7 +27,7 @@ export function SupplySummary({
         {!marker && <ColorDot {...appearance} />}
         <View style={styles.names}>
           <Text variant="bodyStrong">{name}</Text>
-          {partNumber ? <Text variant="secondary">{partNumber}</Text> : null}
+          {detail ? <Text variant="secondary">{detail}</Text> : null}
         </View>
         {marker && (
           <Text variant={marker.levelPct === null ? 'secondary' : 'bodyStrong'}>
