@@ -7,7 +7,7 @@ export const NO_CARTRIDGES_MARKER = '(no cartridges)';
 const SPECIAL_TEXTS = {
   placeholder: '#?n/?a|n\\.a\\.|none|null|nan|nil|unknown|tb[acd]|[-–—]+|\\?+',
   noCartridges: '\\(no cartridges\\)',
-  totalLabel: '(?:(?:grand |sub-? ?)?totals?|sum|summe|gesamt|average)(?:[ :].*)?|.* total:?',
+  totalLabel: "(?:(?:grand |sub-? ?)?totals?|sum|summe|gesamt|average)(?:[ :].*)?|[^'].* total:?",
   ditto: '["〃]|ditto|same as above',
   formulaError: '#(?:ref!|value!|name\\?|div/0!|num!|null!|error!|#+)',
   convertedNumber:
@@ -50,7 +50,10 @@ export function parseCell(text: string): Cell {
   if (text === '') {
     return EMPTY_CELL;
   }
-  if (text.startsWith("'") && ESCAPE_PATTERN.test(text)) {
+  if (!ESCAPE_PATTERN.test(text)) {
+    return {text, kind: 'text'};
+  }
+  if (text.startsWith("'")) {
     return {text: text.slice(1), kind: 'text'};
   }
   // Other programs write ="00123" so that a spreadsheet keeps the leading zeros.
@@ -67,5 +70,7 @@ export function getNameKey(name: string | null): string {
     .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .replace(/(\w)[.,]$/, '$1')
+    .replace(/[‘’]/g, "'")
+    .replace(/[–—]/g, '-')
     .toLowerCase();
 }

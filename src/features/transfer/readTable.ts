@@ -95,7 +95,7 @@ export function readTable(bytes: Uint8Array): TableResult {
   if (decoded.includes('\uFFFD') || decoded.includes('\0')) {
     return createFailure(createMessage(null, 'undecodable'));
   }
-  const text = decoded.replace(/\r*\n|\r/g, '\n').replace(SEPARATOR_LINE_PATTERN, '');
+  const text = decoded.replace(/\r{1,2}\n|\r/g, '\n').replace(SEPARATOR_LINE_PATTERN, '');
   if (!/[^\s,;|"]/.test(text)) {
     return createFailure(createMessage(null, 'emptyFile'));
   }

@@ -47,6 +47,12 @@ it('lets the user map an unrecognized column', async () => {
   expect(screen.getByRole('button', {name: 'Import 1 printer and 1 cartridge'})).toBeEnabled();
 });
 
+it('counts the first row of a file without a header as data', async () => {
+  await openFile('A,Black,X1\nA,Cyan,X2');
+
+  expect(screen.getByText(/^2 rows/)).toBeOnTheScreen();
+});
+
 it('imports only what the free plan allows on request', async () => {
   const app = await openFile(createFleetCsv(3, 1), buildWorkspace());
 

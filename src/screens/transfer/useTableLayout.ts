@@ -26,7 +26,10 @@ export interface TableLayout {
 
 /** Holds the user's corrections to the recognized columns, and parses the table under them. */
 export function useTableLayout(sourceTable: Table): TableLayout {
-  const [hasHeader, setHasHeader] = useState(true);
+  // An unrecognized first row with a digit is more likely a cartridge than column names.
+  const [hasHeader, setHasHeader] = useState(
+    sourceTable.isHeaderRecognized || !/\d/.test(sourceTable.header.cells.join()),
+  );
   const [mapping, setMapping] = useState(() => recognizeColumns(sourceTable.header.cells));
   const table = useMemo(
     () => (hasHeader ? sourceTable : removeHeader(sourceTable)),

@@ -15,7 +15,7 @@ interface FileCardProps {
 
 export function FileCard({fileName, layout, isPicking, onPickFile}: FileCardProps): ReactElement {
   const {t} = useTranslation('transfer');
-  const columnCount = Object.values(layout.mapping).filter(({length}) => length === 1).length;
+  const usedCount = Object.values(layout.mapping).filter(({length}) => length === 1).length;
   return (
     <ListGroup>
       <ListRow
@@ -24,7 +24,7 @@ export function FileCard({fileName, layout, isPicking, onPickFile}: FileCardProp
         title={fileName}
         subtitle={joinTexts([
           t('review.rows', {count: layout.table.rows.length}),
-          t('review.columnCount', {count: columnCount}),
+          t('review.columnCount', {usedCount, count: layout.table.header.cells.length}),
         ])}
         trailing={
           <Button
