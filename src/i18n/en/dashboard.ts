@@ -1,9 +1,8 @@
 export const dashboard = {
   printerCount_one: '{{count}} printer',
   printerCount_other: '{{count}} printers',
-  reorderCount_zero: 'all stocked',
-  reorderCount_one: '{{count}} to reorder',
-  reorderCount_other: '{{count}} to reorder',
+  reorderCount_zero: 'none to reorder',
+  reorderCount: '{{count}} to reorder',
   addPrinter: 'Add printer',
   refresh: 'Refresh levels',
   search: {

@@ -7,7 +7,7 @@ import type {Cartridge} from '../../../services/api/types';
 import {getStatus} from '../../../sync/cartridgeRules';
 import {COMPACT_FONT_SCALE, spacing} from '../../../theme/tokens';
 
-const COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNT = 4;
 const MAX_SHOWN_COUNT = 8;
 
 /** A small bar per cartridge. Of more than `MAX_SHOWN_COUNT`, the lowest are shown. */
@@ -18,7 +18,8 @@ export function LevelGrid({cartridges}: {cartridges: Cartridge[]}): ReactElement
           .sort((left, right) => left.level_pct - right.level_pct)
           .slice(0, MAX_SHOWN_COUNT)
       : cartridges;
-  const width = `${100 / Math.min(cartridges.length, COLUMN_COUNT)}%` as const;
+  const rowCount = Math.ceil(shownCartridges.length / MAX_COLUMN_COUNT);
+  const width = `${100 / Math.ceil(shownCartridges.length / rowCount)}%` as const;
   return (
     <View style={styles.grid}>
       {shownCartridges.map(cartridge => (
