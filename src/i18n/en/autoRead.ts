@@ -6,7 +6,7 @@ export const autoRead = {
   openSettings: 'Open Settings',
   unreachable: "Couldn't reach printer – enter levels manually",
   error: {
-    timeout: "It didn't answer. Check that it is switched on and on the same Wi-Fi as this phone.",
+    timeout: "It didn't answer. Check that it is awake and on the same Wi-Fi as this phone.",
     refused: 'It refused the connection. Check the address, and that AirPrint or SNMP is on.',
     malformed: "Its answer couldn't be understood.",
     oversized: 'Its answer was too large to read.',
