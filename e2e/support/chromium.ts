@@ -3,7 +3,14 @@ import path from 'node:path';
 import type {LaunchOptions} from '@playwright/test';
 import {settings} from '../../dev/settings';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+/** The headless shell comes first because it opens no browser window for each test's context. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
