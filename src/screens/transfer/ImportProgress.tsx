@@ -49,7 +49,7 @@ type Step = keyof typeof STEP_STYLES;
 const STAGES: Record<ImportStatus, {illustration: IllustrationName; steps: Step[]}> = {
   saving: {illustration: 'file', steps: ['checked', 'saving', 'sync']},
   syncing: {illustration: 'file', steps: ['checked', 'saved', 'syncing']},
-  offline: {illustration: 'offline', steps: ['checked', 'saved', 'waiting']},
+  offline: {illustration: 'printer', steps: ['checked', 'saved', 'waiting']},
   synced: {illustration: 'stocked', steps: ['checked', 'saved', 'synced']},
   rejected: {illustration: 'error', steps: ['checked', 'refused']},
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ListGroup} from '../../../components/ListGroup';
 
+const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 50;
 
 interface PagedListProps<Item> {
@@ -14,7 +15,7 @@ interface PagedListProps<Item> {
 /** A card of rows that grows on request, since a file can yield thousands. */
 export function PagedList<Item>({
   items,
-  initialCount = PAGE_SIZE,
+  initialCount = FIRST_PAGE_SIZE,
   renderItem,
 }: PagedListProps<Item>): ReactElement | null {
   const {t} = useTranslation('transfer');
