@@ -109,7 +109,7 @@ export const transfer = {
   },
   limits: {
     planTitle: 'The free plan has room for one printer',
-    plan: 'This file adds {{printers}}. Tonerly Pro takes them all.',
+    plan: 'This file adds {{printers}}. With Tonerly Pro you can add up to 2,000.',
     upgrade: 'Get Pro to import everything',
     partial: 'Import only {{summary}}',
     sizeTitle: 'Too much for one import',
