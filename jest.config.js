@@ -12,7 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/bench'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 30_000,
   resolver: 'react-native-reanimated/jest/resolver',

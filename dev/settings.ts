@@ -27,5 +27,11 @@ export const settings = {
   /** Used only by `npm run dev:server`, which starts no SMTP sink. */
   smtpUrl: env.SMTP_URL || `smtp://${LOOPBACK_HOST}:${smtpPort}`,
   serverBinary: env.TONERLY_SERVER_BINARY,
+  /** A release build of `tonerly-dev-server`, which `npm run bench` otherwise builds. */
+  benchmarkServerBinary: env.BENCHMARK_SERVER_BINARY,
+  peerScript: path.resolve(
+    PROJECT_DIRECTORY,
+    env.PEER_SCRIPT || '../shared/tools/peer-baseline.mjs',
+  ),
   chromiumPath: env.CHROMIUM_PATH,
 };
