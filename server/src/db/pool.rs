@@ -1,4 +1,10 @@
-use std::time::{Duration, Instant};
+use std::{
+    sync::{
+        Arc,
+        atomic::{AtomicU64, Ordering},
+    },
+    time::{Duration, Instant},
+};
 
 use diesel::{
     connection::SimpleConnection,
@@ -25,36 +31,47 @@ const SESSION_SETTINGS: &str = "SET SESSION TRANSACTION ISOLATION LEVEL READ COM
 struct TrackedConnection {
     connection: MysqlConnection,
     last_used_at: Instant,
+    /// The pool's `loss_count` when this connection last answered a ping.
+    checked_loss_count: u64,
     is_lost: bool,
 }
 
-struct TrackingManager(ConnectionManager<MysqlConnection>);
+struct TrackingManager {
+    inner: ConnectionManager<MysqlConnection>,
+    loss_count: Arc<AtomicU64>,
+}
 
 impl ManageConnection for TrackingManager {
     type Connection = TrackedConnection;
     type Error = r2d2::Error;
 
     fn connect(&self) -> Result<TrackedConnection, r2d2::Error> {
-        let mut connection = self.0.connect()?;
+        let mut connection = self.inner.connect()?;
         connection
             .batch_execute(SESSION_SETTINGS)
             .map_err(r2d2::Error::QueryError)?;
         Ok(TrackedConnection {
             connection,
             last_used_at: Instant::now(),
+            checked_loss_count: self.loss_count.load(Ordering::Relaxed),
             is_lost: false,
         })
     }
 
     fn is_valid(&self, tracked: &mut TrackedConnection) -> Result<(), r2d2::Error> {
-        if tracked.last_used_at.elapsed() < PING_AFTER_IDLE {
+        // An outage that cut one connection has probably cut the others.
+        let loss_count = self.loss_count.load(Ordering::Relaxed);
+        if tracked.last_used_at.elapsed() < PING_AFTER_IDLE
+            && tracked.checked_loss_count == loss_count
+        {
             return Ok(());
         }
-        self.0.is_valid(&mut tracked.connection)
+        tracked.checked_loss_count = loss_count;
+        self.inner.is_valid(&mut tracked.connection)
     }
 
     fn has_broken(&self, tracked: &mut TrackedConnection) -> bool {
-        tracked.is_lost || self.0.has_broken(&mut tracked.connection)
+        tracked.is_lost || self.inner.has_broken(&mut tracked.connection)
     }
 }
 
@@ -62,17 +79,23 @@ impl ManageConnection for TrackingManager {
 #[derive(Clone)]
 pub struct Database {
     pool: Pool<TrackingManager>,
+    /// The number of connections that were lost during an operation.
+    loss_count: Arc<AtomicU64>,
 }
 
 impl Database {
     pub fn new(config: &DatabaseConfig) -> Self {
-        let manager = TrackingManager(ConnectionManager::new(config.url.expose_secret()));
+        let loss_count = Arc::<AtomicU64>::default();
+        let manager = TrackingManager {
+            inner: ConnectionManager::new(config.url.expose_secret()),
+            loss_count: loss_count.clone(),
+        };
         let pool = Pool::builder()
             .max_size(config.pool_size.get())
             .min_idle(Some(0))
             .connection_timeout(CHECKOUT_TIMEOUT)
             .build_unchecked(manager);
-        Self { pool }
+        Self { pool, loss_count }
     }
 
     /// Runs `operation` on a blocking thread. An unreachable or unresponsive database gives a 503.
@@ -112,6 +135,7 @@ impl Database {
             // Diesel has no error kind for a lost MySQL connection; a failed ping identifies one.
             Err(error @ ApiError::Query(_)) if tracked.connection.ping().is_err() => {
                 tracked.is_lost = true;
+                self.loss_count.fetch_add(1, Ordering::Relaxed);
                 Err(ApiError::Unavailable(format!(
                     "database connection lost: {error}"
                 )))

@@ -1,3 +1,4 @@
+use bigdecimal::ToPrimitive;
 use diesel::{deserialize::FromSqlRow, expression::AsExpression, sql_types::Integer};
 use serde::{Deserialize, Deserializer, Serialize, de};
 use utoipa::openapi::{ObjectBuilder, Type};
@@ -26,8 +27,11 @@ macro_rules! define_integer {
 
         impl<'de> Deserialize<'de> for $name {
             fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-                match i32::deserialize(deserializer) {
-                    Ok(value @ $min..=$max) => Ok(Self(value)),
+                // JSON Schema counts `20.0` as an integer.
+                let number = f64::deserialize(deserializer).ok();
+                let whole_number = number.filter(|number| number.fract() == 0.0);
+                match whole_number.and_then(|number| number.to_i32()) {
+                    Some(value @ $min..=$max) => Ok(Self(value)),
                     _ => Err(de::Error::custom(concat!(
                         "must be a whole number from ",
                         $min,

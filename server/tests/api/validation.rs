@@ -221,6 +221,15 @@ async fn malformed_json_is_refused() {
 }
 
 #[actix_web::test]
+async fn whole_number_may_have_a_zero_fraction() {
+    let fixture = Fixture::create().await;
+    fixture
+        .patch_cartridge(json!({"threshold_pct": 35.0}), 10)
+        .await;
+    assert_eq!(fixture.pull_cartridge().await["threshold_pct"], 35);
+}
+
+#[actix_web::test]
 async fn length_counts_characters() {
     let fixture = Fixture::create().await;
     fixture
