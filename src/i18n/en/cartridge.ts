@@ -42,7 +42,7 @@ export const cartridge = {
     name: 'Name',
     namePlaceholder: 'Black, Drum unit…',
     partNumber: 'Part number',
-    partNumberPlaceholder: 'Printed on the cartridge and its box',
+    partNumberPlaceholder: 'Printed on the cartridge',
     suggestions: 'Used in your workspace',
     useSuggestion: 'Use {{value}}',
     level: 'Current level',

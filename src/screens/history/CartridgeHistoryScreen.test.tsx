@@ -95,6 +95,11 @@ test('a replacement opens its form', async () => {
   expect(screen.getByRole('heading', {name: 'Edit replacement'})).toBeOnTheScreen();
 });
 
+test('a replacement without a cost says so', async () => {
+  await renderTestApp(await startApp([], [buildReplacement(cartridge, {cost: null})]), route);
+  expect(screen.getByText(/Cost missing/)).toBeOnTheScreen();
+});
+
 test('shows an empty state without entries', async () => {
   await renderTestApp(await startApp([]), route);
   expect(screen.getByText('No history yet')).toBeOnTheScreen();

@@ -11,7 +11,6 @@ import {selectCartridge} from '../../features/cartridges/cartridgeSelectors';
 import type {HistoryEntry} from '../../features/levelHistory/levelHistorySelectors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useContentStyle} from '../../hooks/useContentStyle';
-import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Cartridge} from '../../services/api/types';
 import {spacing} from '../../theme/tokens';
@@ -36,7 +35,6 @@ export function CartridgeHistoryScreen({
 function CartridgeHistory({cartridge}: {cartridge: Cartridge}): ReactElement {
   const {t} = useTranslation(['cartridge', 'common']);
   const navigation = useAppNavigation();
-  const now = useNow();
   const contentStyle = useContentStyle();
   const subtitle = useCartridgeSubtitle(cartridge);
   const {entries, hasOlder, isLoading, errorMessage, loadNewest, loadOlder} = useLevelHistory(
@@ -86,7 +84,7 @@ function CartridgeHistory({cartridge}: {cartridge: Cartridge}): ReactElement {
           <HistoryRow
             entry={item}
             cartridge={cartridge}
-            now={now}
+
             isFirstOfMonth={!isSameMonth(item, entries[index - 1])}
             isLastOfMonth={!isSameMonth(item, entries[index + 1])}
           />

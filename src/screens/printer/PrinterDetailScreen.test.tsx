@@ -1,11 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildCartridge} from '../../../dev/testing/builders';
-import {
-  buildReceivedSpares,
-  renderPrinterRoute,
-  testPrinter,
-} from '../../../dev/testing/cartridgeScreens';
+import {renderPrinterRoute, testPrinter} from '../../../dev/testing/cartridgeScreens';
 import {pressControl} from '../../../dev/testing/interactions';
+import {buildMovement} from '../../../dev/testing/stockBuilders';
 import type {Cartridge, SyncResponse} from '../../services/api/types';
 import {DAY_MS} from '../../utils/dates';
 
@@ -27,7 +24,7 @@ test('a cartridge states its level, status, threshold, source and age', async ()
 test('a cartridge shows its days left and spares', async () => {
   await renderDetail(
     {usage_pct_per_day: 5},
-    {stock_movements: [buildReceivedSpares(cartridge, 1)]},
+    {stock_movements: [buildMovement(1, {part_number: cartridge.part_number})]},
   );
   expect(screen.getByText('About 10 days left · 1 spare')).toBeOnTheScreen();
 });

@@ -1,11 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildCartridge, buildReplacement} from '../../../dev/testing/builders';
-import {
-  buildReceivedSpares,
-  renderPrinterRoute,
-  testPrinter,
-} from '../../../dev/testing/cartridgeScreens';
+import {renderPrinterRoute, testPrinter} from '../../../dev/testing/cartridgeScreens';
 import {fillField, pressControl} from '../../../dev/testing/interactions';
+import {buildMovement} from '../../../dev/testing/stockBuilders';
 import type {TestApp} from '../../../dev/testing/startTestApp';
 import {selectSpareCount} from '../../features/stock/stockSelectors';
 import type {SyncResponse} from '../../services/api/types';
@@ -70,12 +67,16 @@ describe('a new replacement', () => {
   });
 
   test('takes a spare by default', async () => {
-    const app = await renderForm({stock_movements: [buildReceivedSpares(cartridge, 2)]});
+    const app = await renderForm({
+      stock_movements: [buildMovement(2, {part_number: cartridge.part_number})],
+    });
     expect((await saveForm(app)).spareCount).toBe(1);
   });
 
   test('takes no spare when the switch is off', async () => {
-    const app = await renderForm({stock_movements: [buildReceivedSpares(cartridge, 2)]});
+    const app = await renderForm({
+      stock_movements: [buildMovement(2, {part_number: cartridge.part_number})],
+    });
     await pressControl('Take a spare', 'switch');
     expect((await saveForm(app)).spareCount).toBe(2);
   });

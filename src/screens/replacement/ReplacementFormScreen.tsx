@@ -1,13 +1,12 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollScreen} from '../../components/Screen';
-import {Skeleton} from '../../components/Skeleton';
 import {selectCartridge} from '../../features/cartridges/cartridgeSelectors';
 import {selectReplacement} from '../../features/replacements/replacementSelectors';
 import {selectIsHistoryLoaded} from '../../features/workspace/workspaceSelectors';
 import {useAppSelector} from '../../hooks/useStore';
 import {MissingRecordScreen} from '../printer/MissingRecordScreen';
+import {LoadingScreen} from '../startup/LoadingScreen';
 import {DeletedReplacement} from './components/DeletedReplacement';
 import {ReplacementForm} from './components/ReplacementForm';
 
@@ -27,11 +26,7 @@ export function ReplacementFormScreen({
     return <MissingRecordScreen title={title} kind="cartridge" />;
   }
   if (!isHistoryLoaded) {
-    return (
-      <ScrollScreen title={title}>
-        <Skeleton />
-      </ScrollScreen>
-    );
+    return <LoadingScreen title={title} />;
   }
   if (replacementId && !replacement) {
     return <DeletedReplacement title={title} cartridge={cartridge} />;

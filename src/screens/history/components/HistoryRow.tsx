@@ -3,10 +3,11 @@ import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge} from '../../../components/Badge';
 import {Divider} from '../../../components/Divider';
+import {LevelBar} from '../../../components/LevelBar';
 import {ListRow} from '../../../components/ListRow';
 import {SectionLabel} from '../../../components/SectionLabel';
+import {Text} from '../../../components/Text';
 import type {HistoryEntry} from '../../../features/levelHistory/levelHistorySelectors';
 import {selectUserName} from '../../../features/workspace/workspaceSelectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -16,14 +17,13 @@ import type {Cartridge, LevelEvent, Replacement} from '../../../services/api/typ
 import {getStatus} from '../../../sync/cartridgeRules';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radii, spacing} from '../../../theme/tokens';
-import {formatShortDate, formatTime} from '../../../utils/dates';
+import {formatTime} from '../../../utils/dates';
 import {joinTexts} from '../../../utils/joinTexts';
 import {toCents} from '../../../utils/money';
 
 interface HistoryRowProps {
   entry: HistoryEntry;
   cartridge: Cartridge;
-  now: number;
   isFirstOfMonth: boolean;
   isLastOfMonth: boolean;
 }
@@ -32,23 +32,18 @@ interface HistoryRowProps {
 export function HistoryRow({
   entry,
   cartridge,
-  now,
   isFirstOfMonth,
   isLastOfMonth,
 }: HistoryRowProps): ReactElement {
   const styles = useStyles();
-  const dateText = formatShortDate(entry.date, now);
+  const dateText = format(parseISO(entry.date), 'MMM d');
   return (
     <View style={styles.container}>
       {isFirstOfMonth && <SectionLabel label={format(parseISO(entry.date), 'MMMM yyyy')} />}
       <View style={[styles.row, isFirstOfMonth && styles.first, isLastOfMonth && styles.last]}>
         {!isFirstOfMonth && <Divider />}
         {entry.kind === 'level' ? (
-          <LevelEventRow
-            event={entry.event}
-            thresholdPct={cartridge.threshold_pct}
-            dateText={dateText}
-          />
+          <LevelEventRow event={entry.event} cartridge={cartridge} dateText={dateText} />
         ) : (
           <ReplacementRow replacement={entry.replacement} dateText={dateText} />
         )}
@@ -59,14 +54,15 @@ export function HistoryRow({
 
 interface LevelEventRowProps {
   event: LevelEvent;
-  thresholdPct: number;
+  cartridge: Cartridge;
   dateText: string;
 }
 
-function LevelEventRow({event, thresholdPct, dateText}: LevelEventRowProps): ReactElement {
+function LevelEventRow({event, cartridge, dateText}: LevelEventRowProps): ReactElement {
   const {t} = useTranslation(['cartridge', 'common']);
   const userName = useAppSelector(state => selectUserName(state, event.user_id));
-  const status = getStatus({level_pct: event.level_pct, threshold_pct: thresholdPct});
+  const styles = useStyles();
+  const status = getStatus({...cartridge, level_pct: event.level_pct});
   return (
     <View accessible>
       <ListRow
@@ -74,7 +70,18 @@ function LevelEventRow({event, thresholdPct, dateText}: LevelEventRowProps): Rea
         tone={status === 'ok' ? 'neutral' : status}
         title={t(`history.${event.source}Level`)}
         subtitle={joinTexts([`${dateText}, ${formatTime(event.at)}`, userName])}
-        value={t('common:percent', {value: event.level_pct})}
+        trailing={
+          <View style={styles.level}>
+            <Text variant="bodyStrong" isCentered>
+              {t('common:percent', {value: event.level_pct})}
+            </Text>
+            <LevelBar
+              levelPct={event.level_pct}
+              color={cartridge.color}
+              supplyType={cartridge.supply_type}
+            />
+          </View>
+        }
       />
     </View>
   );
@@ -95,10 +102,10 @@ function ReplacementRow({replacement, dateText}: ReplacementRowProps): ReactElem
   return (
     <ListRow
       icon="swap-horizontal"
-      tone="ok"
+      tone={cost === null ? 'low' : 'ok'}
       title={t('replaced')}
-      subtitle={joinTexts([joinTexts([dateText, userName]), note], '\n')}
-      {...(cost === null ? {trailing: <Badge tone="low" label={costText} />} : {value: costText})}
+      subtitle={joinTexts([joinTexts([dateText, userName]), cost === null && costText, note], '\n')}
+      value={cost === null ? undefined : costText}
       accessibilityLabel={joinTexts([t('replaced'), dateText, userName, costText, note], ', ')}
       onPress={() =>
         navigation.navigate('ReplacementForm', {cartridgeId: cartridge_id, replacementId: id})
@@ -108,6 +115,7 @@ function ReplacementRow({replacement, dateText}: ReplacementRowProps): ReactElem
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  level: {minWidth: 44, gap: 2},
   container: {gap: spacing.sm},
   row: {
     paddingHorizontal: spacing.lg,
