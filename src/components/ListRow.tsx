@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../theme/themes';
 import {spacing} from '../theme/tokens';
+import {joinTexts} from '../utils/joinTexts';
 import {Icon, type IconName} from './Icon';
 import {IconBox} from './IconBox';
 import {Spinner} from './Spinner';
@@ -58,7 +59,7 @@ export function ListRow({
   const texts = [contentProps.title, contentProps.subtitle, value];
   return (
     <Touchable
-      aria-label={accessibilityLabel ?? texts.filter(Boolean).join(', ')}
+      aria-label={accessibilityLabel ?? joinTexts(texts, ', ')}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}

@@ -4,7 +4,7 @@ import type {AppThunk} from '../store';
 import {useAppDispatch} from './useStore';
 
 /** Resolves to whether `thunk` succeeded, and never rejects. */
-type DispatchWithToast = (
+export type DispatchWithToast = (
   thunk: AppThunk<Promise<unknown>>,
   successMessage?: string,
 ) => Promise<boolean>;

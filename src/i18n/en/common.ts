@@ -12,6 +12,8 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   optional: 'Optional',
+  terms: 'Terms',
+  privacy: 'Privacy',
   percent: '{{value}}%',
   clearSearch: 'Clear search',
   linkFailed: "Couldn't open {{url}}",

@@ -31,8 +31,6 @@ export const plan = {
     subscribe: 'Subscribe for {{price}}',
     renewal:
       'Renews automatically at {{price}}, charged to your store account, unless you cancel there at least 24 hours before it renews.',
-    terms: 'Terms',
-    privacy: 'Privacy',
     plansFailed: "Couldn't load the plans",
     welcome: 'Welcome to Tonerly Pro',
   },

@@ -18,8 +18,6 @@ export const signIn = {
     changeEmail: 'Change e-mail',
   },
   newUser: 'New here? Signing in creates your workspace.',
-  privacy: 'Privacy',
-  terms: 'Terms',
   signOutReason: {
     session_expired:
       'Your session has ended. Sign in again, and any unsynced changes will be sent.',

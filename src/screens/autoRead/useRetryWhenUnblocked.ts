@@ -1,20 +1,17 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import type {ReadBlocker} from '../../features/autoRead/localNetwork';
 import {usePlatform} from '../../platform/PlatformContext';
 
 /** While `blocker` is set, calls `retry` when the user returns from Settings or joins Wi-Fi. */
 export function useRetryWhenUnblocked(blocker: ReadBlocker | null, retry: () => void): void {
   const {lifecycle, network} = usePlatform();
-  const latestRetry = useRef(retry);
-  useEffect(() => {
-    latestRetry.current = retry;
-  });
+  const runRetry = useEffectEvent(retry);
   useEffect(() => {
     if (blocker === 'not_on_wifi') {
-      return network.subscribe(({isWifi}) => isWifi && latestRetry.current());
+      return network.subscribe(({isWifi}) => isWifi && runRetry());
     }
     if (blocker === 'access_denied') {
-      return lifecycle.subscribe(isInForeground => isInForeground && latestRetry.current());
+      return lifecycle.subscribe(isInForeground => isInForeground && runRetry());
     }
     return undefined;
   }, [blocker, lifecycle, network]);

@@ -9,7 +9,7 @@ import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {saveLevel} from '../../features/cartridges/cartridgeThunks';
-import {useDispatchWithToast} from '../../hooks/useDispatchWithToast';
+import {useAction} from '../../hooks/useAction';
 import type {Cartridge} from '../../services/api/types';
 import {FULL_LEVEL_PCT, getStatus} from '../../sync/cartridgeRules';
 import {createThemedStyles} from '../../theme/createThemedStyles';
@@ -41,19 +41,16 @@ export function UpdateLevelSheet({
 function LevelEditor({cartridge, onClose, onSaved}: UpdateLevelSheetProps): ReactElement {
   const {t} = useTranslation(['cartridge', 'common']);
   const styles = useStyles();
-  const dispatchWithToast = useDispatchWithToast();
   const [levelPct, setLevelPct] = useState(cartridge.level_pct);
-  const [isSaving, setIsSaving] = useState(false);
+  const {runAction, isRunning: isSaving} = useAction();
   const label = t('level.slider');
 
   async function submitLevel(value: number): Promise<void> {
     setLevelPct(value);
-    setIsSaving(true);
-    const isSaved = await dispatchWithToast(
+    const isSaved = await runAction(
       saveLevel(cartridge.id, value),
       t('level.saved', {name: cartridge.name, value}),
     );
-    setIsSaving(false);
     if (isSaved) {
       onClose();
       onSaved?.();

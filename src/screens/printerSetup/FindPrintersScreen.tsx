@@ -6,16 +6,15 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListGroup} from '../../components/ListGroup';
 import {ScrollScreen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {useToast} from '../../components/Toast';
 import {selectPrinter, selectPrinters} from '../../features/printers/printerSelectors';
 import {
   classifyDiscovered,
   type DiscoveryEntry,
 } from '../../features/printerSetup/classifyDiscovered';
 import {movePrinter} from '../../features/printerSetup/printerSetupThunks';
-import {getErrorMessage} from '../../features/validation/getErrorMessage';
+import {useAction} from '../../hooks/useAction';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {useAppSelector} from '../../hooks/useStore';
 import {usePlatform} from '../../platform/PlatformContext';
 import type {DiscoveredPrinter} from '../../platform/printerTypes';
 import type {Printer} from '../../services/api/types';
@@ -36,9 +35,8 @@ export function FindPrintersScreen({
   route,
 }: StaticScreenProps<FindPrintersParams | undefined>): ReactElement {
   const {t} = useTranslation(['printerSetup', 'autoRead', 'common']);
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const showToast = useToast();
+  const {runAction} = useAction();
   const {links} = usePlatform();
   const {printerId, isOpenedFromForm = false} = route.params ?? {};
   const target = useAppSelector(state => selectPrinter(state, printerId ?? ''));
@@ -55,14 +53,12 @@ export function FindPrintersScreen({
   }
 
   async function updateAddress({id, name}: Printer, address: string): Promise<void> {
-    try {
-      await dispatch(movePrinter(id, address));
-      showToast({message: t('find.addressUpdated', {name, address})});
-      if (id === printerId) {
-        navigation.goBack();
-      }
-    } catch (error) {
-      showToast({message: getErrorMessage(error), tone: 'out'});
+    const isMoved = await runAction(
+      movePrinter(id, address),
+      t('find.addressUpdated', {name, address}),
+    );
+    if (isMoved && id === printerId && navigation.isFocused()) {
+      navigation.goBack();
     }
   }
 

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {buildBlockRow, RowList} from '../../components/RowList';
 import {Screen} from '../../components/Screen';
 import {selectLowSoonItems, selectStaleLevelCount} from '../../features/forecast/forecastSelectors';
 import {formatPurchase} from '../../features/reorder/formatPurchase';
@@ -12,14 +13,14 @@ import {
 import {isBelowMinimum} from '../../features/stock/parts';
 import {selectParts} from '../../features/stock/partSelectors';
 import {selectIsHistoryLoaded} from '../../features/workspace/workspaceSelectors';
+import {useAction} from '../../hooks/useAction';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {useNow} from '../../hooks/useNow';
 import {usePlatform} from '../../platform/PlatformContext';
+import {joinTexts} from '../../utils/joinTexts';
+import {LoadingScreen} from '../startup/LoadingScreen';
 import {PartSheet, type PartSheetRequest} from '../stock/components/PartSheet';
-import {buildBlockRow, RowList} from '../stock/components/RowList';
-import {StockLoadingScreen} from '../stock/components/StockLoadingScreen';
-import {useAction} from '../stock/hooks/useAction';
-import {useFocusedSelector} from '../stock/hooks/useFocusedSelector';
 import {StaleLevelsBanner} from './components/StaleLevelsBanner';
 import {StockedState} from './components/StockedState';
 import {ViewSwitcher, type ReorderView} from './components/ViewSwitcher';
@@ -29,15 +30,13 @@ function useSubtitle(toBuyCount: number): string {
   const {t} = useTranslation('reorder');
   const lowCount = useFocusedSelector(selectReorderCount);
   const orderedCount = useFocusedSelector(selectOrderedCount);
-  return [
+  return joinTexts([
     lowCount > 0 && t('cartridgeCount', {count: lowCount}),
     orderedCount > 0 && t('orderedCount', {count: orderedCount}),
     toBuyCount > 0
       ? t('toBuyCount', {count: toBuyCount})
       : t(lowCount > 0 ? 'nothingMore' : 'nothingToBuy'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function ReorderScreen(): ReactElement {
@@ -57,7 +56,7 @@ export function ReorderScreen(): ReactElement {
   const [sheet, setSheet] = useState<PartSheetRequest | null>(null);
 
   if (!isLoaded) {
-    return <StockLoadingScreen title={t('title')} />;
+    return <LoadingScreen title={t('title')} />;
   }
 
   const isStocked = groups.length === 0 && !parts.some(isBelowMinimum);

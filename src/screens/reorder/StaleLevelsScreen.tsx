@@ -2,14 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
+import {buildSectionRows, RowList} from '../../components/RowList';
 import {Screen} from '../../components/Screen';
 import {STALE_AFTER_DAYS} from '../../features/forecast/forecast';
 import {selectStalePrinters} from '../../features/forecast/forecastSelectors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import {useNow} from '../../hooks/useNow';
 import {formatAge} from '../../utils/dates';
-import {buildSectionRows, RowList} from '../stock/components/RowList';
-import {useFocusedSelector} from '../stock/hooks/useFocusedSelector';
 
 export function StaleLevelsScreen(): ReactElement {
   const {t} = useTranslation('reorder');

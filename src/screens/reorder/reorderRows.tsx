@@ -1,12 +1,13 @@
 import {Banner} from '../../components/Banner';
+import {buildBlockRow, buildSectionRows, type Row} from '../../components/RowList';
 import type {LowSoonItem} from '../../features/forecast/forecastSelectors';
 import type {Purchase, ReorderGroup} from '../../features/reorder/reorderSelectors';
 import {isBelowMinimum, type Part} from '../../features/stock/parts';
 import {i18n} from '../../i18n/i18n';
+import {joinTexts} from '../../utils/joinTexts';
 import type {MoneyFormatter} from '../../utils/money';
 import {buildPartRows} from '../stock/components/PartRow';
 import type {PartSheetRequest} from '../stock/components/PartSheet';
-import {buildBlockRow, buildSectionRows, type Row} from '../stock/components/RowList';
 import {LowSoonRow} from './components/LowSoonRow';
 import {PartCard} from './components/PartCard';
 import {PurchaseCard} from './components/PurchaseCard';
@@ -30,7 +31,7 @@ export function buildPrinterViewRows(
     ...groups.flatMap(({printer, items}) =>
       buildSectionRows({
         key: printer.id,
-        label: [printer.name, printer.location].filter(Boolean).join(' · '),
+        label: joinTexts([printer.name, printer.location]),
         items,
         getKey: ({cartridge}) => cartridge.id,
         renderItem: item => <ReorderRow {...item} {...rowProps} />,

@@ -8,8 +8,8 @@ import {TextField} from '../../components/TextField';
 import {deleteAccount} from '../../features/team/memberThunks';
 import {selectIsOffline, selectIsOwner} from '../../features/workspace/workspaceSelectors';
 import {deleteWorkspace} from '../../features/workspace/workspaceThunks';
+import {useAction} from '../../hooks/useAction';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useDispatchWithToast} from '../../hooks/useDispatchWithToast';
 import {useLegalLinks} from '../../hooks/useLegalLinks';
 import {useAppSelector} from '../../hooks/useStore';
 
@@ -19,19 +19,12 @@ const CONFIRMATION_WORD = 'DELETE';
 export function DeleteDataScreen(): ReactElement {
   const {t} = useTranslation('settings', {keyPrefix: 'deletion'});
   const navigation = useAppNavigation();
-  const dispatchWithToast = useDispatchWithToast();
   const {openAccountDeletion} = useLegalLinks();
   const isOwner = useAppSelector(selectIsOwner);
   const isOffline = useAppSelector(selectIsOffline);
   const [confirmation, setConfirmation] = useState('');
-  const [isDeleting, setIsDeleting] = useState(false);
+  const {runAction, isRunning: isDeleting} = useAction();
   const scope = isOwner ? 'workspace' : 'account';
-
-  async function handleDelete(): Promise<void> {
-    setIsDeleting(true);
-    await dispatchWithToast(isOwner ? deleteWorkspace() : deleteAccount());
-    setIsDeleting(false);
-  }
 
   return (
     <FormScreen
@@ -43,7 +36,7 @@ export function DeleteDataScreen(): ReactElement {
           label={t(`${scope}.title`)}
           isDisabled={confirmation.trim() !== CONFIRMATION_WORD}
           isLoading={isDeleting}
-          onPress={handleDelete}
+          onPress={() => runAction(isOwner ? deleteWorkspace() : deleteAccount())}
         />
       }>
       <ListGroup>

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {LegalLinks} from '../../components/LegalLinks';
 import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
-import {useLegalLinks} from '../../hooks/useLegalLinks';
 import {useAppSelector} from '../../hooks/useStore';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {spacing} from '../../theme/tokens';
@@ -20,7 +19,6 @@ export function SignInScreen(): ReactElement {
   const {t} = useTranslation(['signIn', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {openPrivacy, openTerms} = useLegalLinks();
   const signOutReason = useAppSelector(state => state.session.signOutReason);
   const scrollView = useRef<ScrollView>(null);
   const [email, setEmail] = useState('');
@@ -68,8 +66,7 @@ export function SignInScreen(): ReactElement {
             </Text>
           )}
           <View style={styles.links}>
-            <Button variant="text" size="compact" label={t('privacy')} onPress={openPrivacy} />
-            <Button variant="text" size="compact" label={t('terms')} onPress={openTerms} />
+            <LegalLinks />
           </View>
         </View>
       </ScrollView>
@@ -94,5 +91,5 @@ const useStyles = createThemedStyles(({colors}) => ({
   body: {flexGrow: 1, marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.lg},
   card: {padding: 20},
   note: {marginTop: spacing.lg},
-  links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm},
+  links: {paddingVertical: spacing.md},
 }));

@@ -1,25 +1,21 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {Skeleton} from '../../components/Skeleton';
 import {syncNow} from '../../features/session/sessionThunks';
-import {selectIsOffline} from '../../features/workspace/workspaceSelectors';
-import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectHasWorkspace, selectIsOffline} from '../../features/workspace/workspaceSelectors';
+import {useAction} from '../../hooks/useAction';
+import {useAppSelector} from '../../hooks/useStore';
 
-/** A screen's content until the first pull arrives: a skeleton, or a retry while offline. */
+/** A screen's content while its data loads: a skeleton, or a retry if the first pull has failed. */
 export function WorkspacePending(): ReactElement {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+
   const isOffline = useAppSelector(selectIsOffline);
-  const [isRetrying, setIsRetrying] = useState(false);
+  const hasWorkspace = useAppSelector(selectHasWorkspace);
+  const {runAction, isRunning} = useAction();
 
-  async function retrySync(): Promise<void> {
-    setIsRetrying(true);
-    await dispatch(syncNow());
-    setIsRetrying(false);
-  }
-
-  if (!isOffline) {
+  if (hasWorkspace || !isOffline) {
     return <Skeleton rowCount={4} />;
   }
   return (
@@ -27,7 +23,7 @@ export function WorkspacePending(): ReactElement {
       illustration="offline"
       title={t('notLoaded.title')}
       message={t('notLoaded.message')}
-      action={{label: t('retry'), onPress: retrySync, isLoading: isRetrying}}
+      action={{label: t('retry'), onPress: () => runAction(syncNow()), isLoading: isRunning}}
     />
   );
 }

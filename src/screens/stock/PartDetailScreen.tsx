@@ -5,20 +5,20 @@ import {EmptyState} from '../../components/EmptyState';
 import {FilterChips} from '../../components/FilterChips';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
+import {buildBlockRow, buildSectionRows, RowList} from '../../components/RowList';
 import {Screen, ScrollScreen} from '../../components/Screen';
 import {SectionLabel} from '../../components/SectionLabel';
 import {selectPart} from '../../features/stock/partSelectors';
 import {selectIsHistoryLoaded} from '../../features/workspace/workspaceSelectors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
+import {LoadingScreen} from '../startup/LoadingScreen';
 import {CartridgeUseRow} from './components/CartridgeUseRow';
 import {PartSheet, type PartSheetRequest} from './components/PartSheet';
 import {PartSummary} from './components/PartSummary';
-import {buildBlockRow, buildSectionRows, RowList} from './components/RowList';
-import {StockLoadingScreen} from './components/StockLoadingScreen';
 import {StockLogRow} from './components/StockLogRow';
 import {describePart} from './describePart';
 import {useCopyText} from './hooks/useCopyText';
-import {useFocusedSelector} from './hooks/useFocusedSelector';
 
 export function PartDetailScreen({route}: StaticScreenProps<{partNumber: string}>): ReactElement {
   const {partNumber} = route.params;
@@ -31,7 +31,7 @@ export function PartDetailScreen({route}: StaticScreenProps<{partNumber: string}
   const [sheetKind, setSheetKind] = useState<PartSheetRequest['kind'] | null>(null);
 
   if (!isLoaded) {
-    return <StockLoadingScreen title={partNumber} />;
+    return <LoadingScreen title={partNumber} />;
   }
   if (!part) {
     return (

@@ -2,16 +2,17 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
+import {RowList} from '../../components/RowList';
 import {Screen, ScrollScreen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
 import {isBelowMinimum, keepsSpares} from '../../features/stock/parts';
 import {filterParts, selectParts} from '../../features/stock/partSelectors';
 import {selectIsHistoryLoaded} from '../../features/workspace/workspaceSelectors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
+import {joinTexts} from '../../utils/joinTexts';
+import {LoadingScreen} from '../startup/LoadingScreen';
 import {buildPartRows} from './components/PartRow';
-import {RowList} from './components/RowList';
-import {StockLoadingScreen} from './components/StockLoadingScreen';
-import {useFocusedSelector} from './hooks/useFocusedSelector';
 
 export function SparesScreen(): ReactElement {
   const {t} = useTranslation('stock');
@@ -21,7 +22,7 @@ export function SparesScreen(): ReactElement {
   const [query, setQuery] = useState('');
 
   if (!isLoaded) {
-    return <StockLoadingScreen title={t('title')} />;
+    return <LoadingScreen title={t('title')} />;
   }
   if (parts.length === 0) {
     return (
@@ -48,7 +49,7 @@ export function SparesScreen(): ReactElement {
   ];
 
   return (
-    <Screen title={t('title')} subtitle={subtitleParts.filter(Boolean).join(' · ')}>
+    <Screen title={t('title')} subtitle={joinTexts(subtitleParts)}>
       <RowList
         header={
           <>

@@ -10,7 +10,7 @@ import {selectReplacementEntries} from '../../features/transfer/exportSelectors'
 import {shareReplacementsCsv} from '../../features/transfer/exportThunks';
 import {getDateRange, PERIODS, type Period} from '../../features/transfer/periods';
 import {selectIsHistoryLoaded} from '../../features/workspace/workspaceSelectors';
-import {useDispatchWithToast} from '../../hooks/useDispatchWithToast';
+import {useAction} from '../../hooks/useAction';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {useAppSelector} from '../../hooks/useStore';
 import {formatDate, getToday} from '../../utils/dates';
@@ -20,12 +20,11 @@ const PERIOD_OPTIONS = [...PERIODS, 'custom'] as const;
 
 export function ExportSheet({onClose}: {onClose(): void}): ReactElement {
   const {t} = useTranslation(['transfer', 'common']);
-  const dispatchWithToast = useDispatchWithToast();
   const formatMoney = useMoneyFormatter();
   const today = getToday();
   const [period, setPeriod] = useState<Period | 'custom'>('last12Months');
   const [customRange, setCustomRange] = useState({start: `${today.slice(0, 4)}-01-01`, end: today});
-  const [isSharing, setIsSharing] = useState(false);
+  const {runAction, isRunning: isSharing} = useAction();
   const range = useMemo(
     () => (period === 'custom' ? customRange : getDateRange(period, Date.now())),
     [period, customRange],
@@ -40,9 +39,7 @@ export function ExportSheet({onClose}: {onClose(): void}): ReactElement {
   const summary = count > 0 ? t('export.count', {count}) : t('export.none');
 
   async function shareFile(): Promise<void> {
-    setIsSharing(true);
-    const isShared = await dispatchWithToast(shareReplacementsCsv(range));
-    setIsSharing(false);
+    const isShared = await runAction(shareReplacementsCsv(range));
     if (isShared) {
       onClose();
     }

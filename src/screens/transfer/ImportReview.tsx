@@ -5,10 +5,10 @@ import {selectImportPreview} from '../../features/transfer/importSelectors';
 import {saveImport} from '../../features/transfer/importThunks';
 import type {PlannedPrinter} from '../../features/transfer/planImport';
 import type {Table} from '../../features/transfer/readTable';
+import {useAction} from '../../hooks/useAction';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
-import {useAction} from '../stock/hooks/useAction';
-import {BlockerBanner} from './components/BlockerBanner';
 import {FileCard} from './components/FileCard';
+import {ImportBlockerBanner} from './components/ImportBlockerBanner';
 import {ReviewFooter} from './components/ReviewFooter';
 import {ReviewSections} from './components/ReviewSections';
 import {ImportProgress, type StartedImport} from './ImportProgress';
@@ -31,7 +31,7 @@ export function ImportReview({table, ...fileProps}: ImportReviewProps): ReactEle
   const blocker = useImportBlocker(preview, layout.parsed.currencyMark);
   const [started, setStarted] = useState<StartedImport | null>(null);
 
-  function startImport(additions: PlannedPrinter[]): Promise<void> {
+  function startImport(additions: PlannedPrinter[]): Promise<boolean> {
     return runAction(async () => {
       const summary = {additions, errorCount: preview.errors.length};
       setStarted({...summary, marker: null});
@@ -67,7 +67,10 @@ export function ImportReview({table, ...fileProps}: ImportReviewProps): ReactEle
       }>
       <FileCard {...fileProps} layout={layout} />
       {blocker && (
-        <BlockerBanner blocker={blocker} onDropCosts={() => layout.setColumn('unitCost', null)} />
+        <ImportBlockerBanner
+          blocker={blocker}
+          onDropCosts={() => layout.setColumn('unitCost', null)}
+        />
       )}
       <ReviewSections layout={layout} preview={preview} />
     </FormScreen>

@@ -5,9 +5,9 @@ import {ListGroup} from '../../components/ListGroup';
 import {ScrollScreen} from '../../components/Screen';
 import {pickTable, type PickedTable} from '../../features/transfer/importThunks';
 import {selectHasWorkspace} from '../../features/workspace/workspaceSelectors';
+import {useAction} from '../../hooks/useAction';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {WorkspacePending} from '../startup/WorkspacePending';
-import {useAction} from '../stock/hooks/useAction';
 import {DropZone} from './components/DropZone';
 import {FormatCard} from './components/FormatCard';
 import {TemplateRow} from './components/TemplateRow';
@@ -21,7 +21,7 @@ export function ImportScreen(): ReactElement {
   const [file, setFile] = useState<PickedTable | null>(null);
   const [pickCount, setPickCount] = useState(0);
 
-  function pickFile(): Promise<void> {
+  function pickFile(): Promise<boolean> {
     return runAction(async () => {
       const picked = await dispatch(pickTable());
       if (picked) {

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
@@ -9,7 +10,6 @@ import type {Part} from '../../../features/stock/parts';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {MIN_TARGET_SIZE, spacing} from '../../../theme/tokens';
 import type {MoneyFormatter} from '../../../utils/money';
-import {ButtonRow} from '../../stock/components/ButtonRow';
 import {CopyPartButton} from '../../stock/components/CopyPartButton';
 import {OrderRow} from '../../stock/components/OrderRow';
 import type {PartSheetRequest} from '../../stock/components/PartSheet';

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {IconBox} from '../../../components/IconBox';
 import {Note} from '../../../components/Note';
@@ -8,11 +9,10 @@ import {Text} from '../../../components/Text';
 import {formatPurchase, formatTotal} from '../../../features/reorder/formatPurchase';
 import {markAllOrdered} from '../../../features/reorder/orderThunks';
 import type {Purchase} from '../../../features/reorder/reorderSelectors';
+import {useAction} from '../../../hooks/useAction';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {spacing} from '../../../theme/tokens';
 import type {MoneyFormatter} from '../../../utils/money';
-import {ButtonRow} from '../../stock/components/ButtonRow';
-import {useAction} from '../../stock/hooks/useAction';
 import {useCopyText} from '../../stock/hooks/useCopyText';
 import {useOrderedToast} from '../../stock/hooks/useOrderedToast';
 

@@ -1,21 +1,21 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {Checkbox} from '../../../components/Checkbox';
 import {StatusChip} from '../../../components/StatusChip';
 import {Text} from '../../../components/Text';
 import {updateCartridge} from '../../../features/cartridges/cartridgeThunks';
 import type {ReorderItem} from '../../../features/reorder/reorderSelectors';
+import {useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useAppDispatch} from '../../../hooks/useStore';
 import {getStatus} from '../../../sync/cartridgeRules';
 import {spacing} from '../../../theme/tokens';
+import {joinTexts} from '../../../utils/joinTexts';
 import {toCents, type MoneyFormatter} from '../../../utils/money';
-import {ButtonRow} from '../../stock/components/ButtonRow';
 import {CopyPartButton} from '../../stock/components/CopyPartButton';
 import type {PartSheetRequest} from '../../stock/components/PartSheet';
 import {SupplyLine} from '../../stock/components/SupplyLine';
-import {useAction} from '../../stock/hooks/useAction';
 import {PartNotes} from './PartNotes';
 
 interface ReorderRowProps extends ReorderItem {
@@ -31,7 +31,6 @@ export function ReorderRow({
   onOpenSheet,
 }: ReorderRowProps): ReactElement {
   const {t} = useTranslation(['reorder', 'stock']);
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {runAction} = useAction();
   const {id: cartridgeId, name, part_number: partNumber, unit_cost} = cartridge;
@@ -49,7 +48,7 @@ export function ReorderRow({
           label={t('row.orderedLabel', names)}
           caption={t('row.ordered')}
           isChecked={cartridge.ordered}
-          onChange={ordered => runAction(() => dispatch(updateCartridge(cartridgeId, {ordered})))}
+          onChange={ordered => runAction(updateCartridge(cartridgeId, {ordered}))}
         />
         <View style={styles.texts}>
           <View style={styles.title}>
@@ -58,7 +57,7 @@ export function ReorderRow({
             </Text>
             <StatusChip status={getStatus(cartridge)} />
           </View>
-          <SupplyLine cartridge={cartridge} text={details.filter(Boolean).join(' · ')} />
+          <SupplyLine cartridge={cartridge} text={joinTexts(details)} />
         </View>
         <CopyPartButton partNumber={partNumber} />
       </View>

@@ -3,11 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import {ListRow} from '../../../components/ListRow';
-import {useToast} from '../../../components/Toast';
 import {cancelOrders} from '../../../features/reorder/orderThunks';
 import {sumQuantities, type OpenOrder} from '../../../features/stock/openOrders';
-import {useAppDispatch} from '../../../hooks/useStore';
-import {useAction} from '../hooks/useAction';
+import {useAction} from '../../../hooks/useAction';
 import {useOrigin} from '../hooks/useOrigin';
 
 interface OrderRowProps {
@@ -18,9 +16,7 @@ interface OrderRowProps {
 
 export function OrderRow({partNumber, orders}: OrderRowProps): ReactElement {
   const {t} = useTranslation(['stock', 'common']);
-  const dispatch = useAppDispatch();
   const askConfirmation = useConfirm();
-  const showToast = useToast();
   const {runAction} = useAction();
   const origin = useOrigin(orders[0]);
   const count = sumQuantities(orders);
@@ -34,8 +30,7 @@ export function OrderRow({partNumber, orders}: OrderRowProps): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(cancelOrders(orders));
-      showToast({message: t('order.cancelled')});
+      await runAction(cancelOrders(orders), t('order.cancelled'));
     }
   }
 
@@ -50,7 +45,7 @@ export function OrderRow({partNumber, orders}: OrderRowProps): ReactElement {
           size="compact"
           label={t('common:cancel')}
           accessibilityLabel={t('order.cancel', {count, partNumber})}
-          onPress={() => runAction(confirmCancellation)}
+          onPress={confirmCancellation}
         />
       }
     />

@@ -4,15 +4,16 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Icon} from '../../../components/Icon';
 import {rowStyles} from '../../../components/ListRow';
+import {buildSectionRows, type Row} from '../../../components/RowList';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {isBelowMinimum, type Part} from '../../../features/stock/parts';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {spacing} from '../../../theme/tokens';
+import {joinTexts} from '../../../utils/joinTexts';
 import {describePart} from '../describePart';
 import {OrderNote} from './OrderNote';
 import {PartTitle} from './PartTitle';
-import {buildSectionRows, type Row} from './RowList';
 
 export function buildPartRows(key: string, label: string, parts: Part[]): Row[] {
   return buildSectionRows({
@@ -45,7 +46,7 @@ function PartRow({part}: {part: Part}): ReactElement {
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinTexts(labelParts, ', ')}
       onPress={() => navigation.navigate('PartDetail', {partNumber})}
       style={rowStyles.row}>
       <View style={styles.texts}>

@@ -6,9 +6,9 @@ import {Button} from '../../../components/Button';
 import {QuantityStepper} from '../../../components/QuantityStepper';
 import {Text} from '../../../components/Text';
 import {MAX_QUANTITY} from '../../../features/stock/parts';
+import {useAction} from '../../../hooks/useAction';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radii, spacing} from '../../../theme/tokens';
-import {useAction} from '../hooks/useAction';
 
 const LARGE_STEP = 10;
 

@@ -1,15 +1,9 @@
-import {useToast} from '../../../components/Toast';
+import {useDispatchWithToast} from '../../../hooks/useDispatchWithToast';
 import {usePlatform} from '../../../platform/PlatformContext';
-import {useAction} from './useAction';
 
 /** Returns a function that puts `text` on the clipboard and confirms it with `message`. */
-export function useCopyText(): (text: string, message: string) => Promise<void> {
+export function useCopyText(): (text: string, message: string) => Promise<boolean> {
   const {clipboard} = usePlatform();
-  const showToast = useToast();
-  const {runAction} = useAction();
-  return (text, message) =>
-    runAction(async () => {
-      await clipboard.setText(text);
-      showToast({message});
-    });
+  const dispatchWithToast = useDispatchWithToast();
+  return (text, message) => dispatchWithToast(() => clipboard.setText(text), message);
 }

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Banner} from '../../../components/Banner';
@@ -7,6 +7,7 @@ import {Card} from '../../../components/Card';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import {ListRow} from '../../../components/ListRow';
 import {acceptInvitation, declineInvitation} from '../../../features/team/invitationThunks';
+import {useAction} from '../../../hooks/useAction';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDispatchWithToast} from '../../../hooks/useDispatchWithToast';
 import type {Invitation} from '../../../services/api/types';
@@ -18,7 +19,7 @@ export function InvitationCard({invitation}: {invitation: Invitation}): ReactEle
   const navigation = useAppNavigation();
   const askConfirmation = useConfirm();
   const dispatchWithToast = useDispatchWithToast();
-  const [isAccepting, setIsAccepting] = useState(false);
+  const {runAction, isRunning: isAccepting} = useAction();
   const {id, owner_email: email, requirement} = invitation;
   const deletesWorkspace = requirement === 'delete_workspace';
   const exportAction = {
@@ -36,9 +37,7 @@ export function InvitationCard({invitation}: {invitation: Invitation}): ReactEle
         isDestructive: true,
       }));
     if (isConfirmed) {
-      setIsAccepting(true);
-      await dispatchWithToast(acceptInvitation(invitation));
-      setIsAccepting(false);
+      await runAction(acceptInvitation(invitation));
     }
   }
 

@@ -1,16 +1,15 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {leaveWorkspace} from '../../../features/team/memberThunks';
-import {useDispatchWithToast} from '../../../hooks/useDispatchWithToast';
+import {useAction} from '../../../hooks/useAction';
 
 export function LeaveTeam({memberId}: {memberId: string}): ReactElement {
   const {t} = useTranslation('team');
   const askConfirmation = useConfirm();
-  const dispatchWithToast = useDispatchWithToast();
-  const [isLeaving, setIsLeaving] = useState(false);
+  const {runAction, isRunning: isLeaving} = useAction();
 
   async function confirmLeaving(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -20,9 +19,7 @@ export function LeaveTeam({memberId}: {memberId: string}): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      setIsLeaving(true);
-      await dispatchWithToast(leaveWorkspace(memberId));
-      setIsLeaving(false);
+      await runAction(leaveWorkspace(memberId));
     }
   }
 

@@ -6,12 +6,15 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {ImportBlocker} from '../useImportBlocker';
 
-interface BlockerBannerProps {
+interface ImportBlockerBannerProps {
   blocker: ImportBlocker;
   onDropCosts(): void;
 }
 
-export function BlockerBanner({blocker, onDropCosts}: BlockerBannerProps): ReactElement {
+export function ImportBlockerBanner({
+  blocker,
+  onDropCosts,
+}: ImportBlockerBannerProps): ReactElement {
   const {t} = useTranslation('transfer');
   const navigation = useAppNavigation();
   const isOwner = useAppSelector(selectIsOwner);

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useStore} from 'react-redux';
-import {useAppSelector} from '../../../hooks/useStore';
-import type {RootState} from '../../../store';
+import type {RootState} from '../store';
+import {useAppSelector} from './useStore';
 
 /**
  * Like `useAppSelector`, but a screen without focus keeps the state from when it lost focus.

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button, type ButtonProps} from '../../../components/Button';
-import {spacing} from '../../../theme/tokens';
+import {spacing} from '../theme/tokens';
+import {Button, type ButtonProps} from './Button';
 
 /** In a narrower window, two buttons fit on a line only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 375;

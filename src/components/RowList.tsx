@@ -1,11 +1,10 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {useRef, type ReactElement, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View, type ListRenderItemInfo} from 'react-native';
-import {Divider} from '../../../components/Divider';
-import {SectionLabel} from '../../../components/SectionLabel';
-import {useContentStyle} from '../../../hooks/useContentStyle';
-import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {radii, spacing} from '../../../theme/tokens';
+import {useContentStyle} from '../hooks/useContentStyle';
+import {spacing} from '../theme/tokens';
+import {CardSegment} from './CardSegment';
+import {SectionLabel} from './SectionLabel';
 
 /** `render` runs only while the row is near the viewport. */
 export interface Row {
@@ -61,24 +60,6 @@ export function buildSectionRows<Item>(section: Section<Item>): Row[] {
   ];
 }
 
-interface CardSegmentProps {
-  isFirst: boolean;
-  isLast: boolean;
-  children: ReactNode;
-}
-
-/** One row's slice of a card, so that a card of thousands of rows is still virtualized. */
-function CardSegment({isFirst, isLast, children}: CardSegmentProps): ReactElement {
-  const segmentStyles = useSegmentStyles();
-  return (
-    <View
-      style={[segmentStyles.base, isFirst && segmentStyles.first, isLast && segmentStyles.last]}>
-      {!isFirst && <Divider />}
-      {children}
-    </View>
-  );
-}
-
 function renderRow({item}: ListRenderItemInfo<Row>): ReactElement {
   return item.render();
 }
@@ -117,26 +98,3 @@ const styles = StyleSheet.create({
   block: {marginBottom: spacing.md},
   label: {marginBottom: spacing.sm},
 });
-
-const useSegmentStyles = createThemedStyles(({colors}) => ({
-  base: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {
-    paddingTop: 2,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    marginBottom: spacing.md,
-    paddingBottom: 2,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
