@@ -5,7 +5,7 @@ const COLOR_WORDS: [SupplyColor, RegExp][] = [
   [
     'black',
     compileWords(
-      'black|photoblack|matteblack|schwarz*|noire?|negr[oa]|negre|ner[oa]|pret[oa]|zwart*|svart*',
+      'black|blk|photoblack|matteblack|schwarz*|noire?|negr[oa]|negre|ner[oa]|pret[oa]|zwart*|svart*',
       'sort|musta|czarn*|čern*|čiern*|fekete|siyah|negru|crn[ia]|μαύρ*|ч[её]рн*|чорн*',
       '黑|黒|ブラック|검정|검은|흑색|블랙',
     ),
@@ -13,14 +13,14 @@ const COLOR_WORDS: [SupplyColor, RegExp][] = [
   [
     'cyan',
     compileWords(
-      'cyan|lightcyan|zyan|cyaan|cian|cián*|ciano|syaani|azurov*|azúrov*|błękitn*|cyjan*|cijan',
+      'cyan*|lightcyan|zyan*|cyaan|cian|cián*|ciano|syaani|azurov*|azúrov*|błękitn*|cyjan*|cijan',
       'camgöbeği|κυαν*|голуб*|блакитн*|青|靛|シアン|시안|청록|사이안',
     ),
   ],
   [
     'magenta',
     compileWords(
-      'magenta|lightmagenta|purpur*|bíbor*|macenta|ματζέντα|пурпур*',
+      'magenta*|lightmagenta|purpur*|bíbor*|macenta|ματζέντα|пурпур*',
       '洋红|洋紅|品红|品紅|マゼンタ|마젠타|자홍|심홍',
     ),
   ],
@@ -39,34 +39,53 @@ const TRI_COLOR_WORDS = compileWords(
   'tri.?colou?r*|multi.?colou?r|three.?colou?r|cmy|dreifarbig*|tricromia|driekleur*|三色',
 );
 /** These mean tri-color only on an ink: "Color Imaging Unit" holds no colorant. */
-const COLOR_INK_WORDS = compileWords('colou?r|farbe|couleur|colore|kleur|彩色|カラー');
+const COLOR_INK_WORDS = compileWords('colou?r|farbe|farbig*|couleurs?|colore|kleur|彩色|カラー');
 const LIGHT_WORDS = compileWords(
   'light|lightcyan|lightmagenta|hell|clair|claro|chiaro|licht|светло|ライト|浅|淺|淡',
 );
-const PHOTO_WORDS = compileWords('photo|photoblack|foto*|フォト|照片|相片');
+const PHOTO_WORDS = compileWords('photo|photoblack|foto|fotogr*|フォト|照片|相片');
+/** In these, "photo" belongs to the name of a part and is no shade. */
+const PHOTO_PART_PATTERN = /photo.?(?:drum|conduct|unit|develop|recept)|フォトコン/;
 
 const COLOR_CODES = new Map<string, SupplyColor>([
   ['K', 'black'],
   ['BK', 'black'],
-  ['MBK', 'black'],
-  ['PGBK', 'black'],
-  ['PBK', 'photoblack'],
   ['C', 'cyan'],
   ['M', 'magenta'],
   ['Y', 'yellow'],
+]);
+
+/** On a laser printer these abbreviate parts, such as PC for a photoconductor. */
+const INK_COLOR_CODES = new Map<string, SupplyColor>([
+  ['MK', 'black'],
+  ['MBK', 'black'],
+  ['PGBK', 'black'],
+  ['PK', 'photoblack'],
+  ['PBK', 'photoblack'],
   ['LC', 'lightcyan'],
   ['PC', 'lightcyan'],
   ['LM', 'lightmagenta'],
   ['PM', 'lightmagenta'],
   ['GY', 'gray'],
+  ['LK', 'gray'],
 ]);
 
-/** A code that ends the name ("BK", "Toner (K)", "SJIC36P-C") or a toner number ("TK-5240K"). */
-const COLOR_CODE_PATTERN = /(?:^|[ ([_-]|\b(?:[TCP]K|TN)-?\d{3,4})([A-Z]{1,4})[)\]]?$/;
+/** The first group of each pattern is a candidate colour code. */
+const COLOR_CODE_PATTERNS = [
+  // In a part number: "TK-5240K", and "TK-5240KS" for the starter toner
+  /\b(?:[TCP]K|TNP?|LC|CTL)-?\d{2,4}(?:XX?L|[HX])?(BK|[KCMY])S?\b/,
+  /\bCLT-([KCMY])\d/,
+  // In brackets: "Toner (K)", "Toner [K1];SN1234"
+  /[([]([A-Z]{1,4})\d?[)\]]/,
+  // At the end: "BK", "SJIC36P-C", but not "Toner Type C"
+  /(?:^|(?<![Tt]ype|TYPE)[ :_-])([A-Z]{1,4})$/,
+  // At the start: "K Toner"
+  /^([A-Z]{1,4})[ _-](?:[Tt]oner|TONER|[Ii]nk|INK|[Dd]rum|DRUM|[Cc]artridge)/,
+];
 
 function applyShade(color: SupplyColor, words: string): SupplyColor {
   const isLight = LIGHT_WORDS.test(words);
-  const isPhoto = PHOTO_WORDS.test(words);
+  const isPhoto = PHOTO_WORDS.test(words) && !PHOTO_PART_PATTERN.test(words);
   if (color === 'black' && (isLight || isPhoto)) {
     return isLight ? 'gray' : 'photoblack';
   }
@@ -119,8 +138,12 @@ function findColorantColor(colorant: string): SupplyColor | null {
   return otherHexColors.length === 2 ? 'tri-color' : null;
 }
 
-function findCodedColor(name: string): SupplyColor | null {
-  return COLOR_CODES.get(name.match(COLOR_CODE_PATTERN)?.[1] ?? '') ?? null;
+function findCodedColor(name: string, supplyType: SupplyType): SupplyColor | null {
+  const [color = null] = COLOR_CODE_PATTERNS.flatMap(pattern => {
+    const code = pattern.exec(name)?.[1] ?? '';
+    return COLOR_CODES.get(code) ?? (supplyType === 'ink' ? INK_COLOR_CODES.get(code) : null) ?? [];
+  });
+  return color;
 }
 
 /**
@@ -138,7 +161,7 @@ export function findColor(
   }
   const isColorInk = supplyType === 'ink' && COLOR_INK_WORDS.test(normalizeWords(name));
   return (
-    (supplyType === 'other' ? null : findCodedColor(name)) ??
+    (supplyType === 'other' ? null : findCodedColor(name, supplyType)) ??
     findColorantColor(colorant) ??
     (isColorInk ? 'tri-color' : null)
   );

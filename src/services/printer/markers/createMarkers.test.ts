@@ -27,6 +27,17 @@ describe('colour', () => {
     ['BK', 'black'],
     ['Toner (Y)', 'yellow'],
     ['TK-5240M', 'magenta'],
+    ['TK-5240CS', 'cyan'],
+    ['TNP48Y', 'yellow'],
+    ['CLT-M504S', 'magenta'],
+    ['Toner [K1];SN1234', 'black'],
+    ['Y Toner', 'yellow'],
+    ['Cyantoner', 'cyan'],
+    ['Photo Drum:Cyan', 'cyan'],
+    ['Black Photo Conductor', 'black'],
+    ['Fotoleiter Schwarz', 'black'],
+    ['Toner Type C', null],
+    ['Drum (PC)', null],
     ['Cartridge HP CF410XC', null],
     ['Sorter Toner', null],
     ['Black and Cyan', null],
@@ -59,6 +70,10 @@ describe('colour', () => {
     expect(createMarker('Color', 'ink').color).toBe('tri-color');
   });
 
+  test('follows an ink code on an ink', () => {
+    expect(createMarker('PK', 'ink').color).toBe('photoblack');
+  });
+
   test('is null for a drum named "Color"', () => {
     expect(createMarker('Color Drum', 'drum').color).toBeNull();
   });
@@ -71,6 +86,12 @@ describe('supply type', () => {
     ['Black Ink Cartridge', null, 'ink'],
     ['Drum Cartridge (Cyan)', null, 'drum'],
     ['Developer Cartridge (Cyan)', null, 'other'],
+    ['Black TK-1170', null, 'toner'],
+    ['Photo Conductor', null, 'drum'],
+    ['Fotoleiter', null, 'drum'],
+    ['Used Toner Bottle', null, 'waste'],
+    ['Ink Absorber', null, 'waste'],
+    ['Ribbon Cartridge', null, 'other'],
     ['Toner Filter', null, 'other'],
     ['Resttonerbehälter', null, 'waste'],
     ['Waste Toner Box', 'toner', 'waste'],
@@ -89,6 +110,19 @@ describe('part number', () => {
     ['Patrone Gelb HP 415A (W2032A)', 'W2032A'],
     ['Black Cartridge 507A HP CE400A', 'CE400A'],
     ['black ink HP F6U66A', 'F6U66A'],
+    ['black ink HP 952XL (F6U19AN)', 'F6U19AN'],
+    ['black ink HP CD975A', 'CD975A'],
+    ['black ink HP CH563WN', 'CH563WN'],
+    ['cyan ink HP 4S6W2NE', '4S6W2NE'],
+    ['Black Cartridge HP 976YC L0S20YC', 'L0S20YC'],
+    ['Black Cartridge HP CF226JC', 'CF226JC'],
+    ['Toner Cartridge HP 92298A', '92298A'],
+    ['Canon 137 Black Toner', '137'],
+    ['Lexmark Black Cartridge 50F2H00', '50F2H00'],
+    ['Black Toner Cartridge OKI 44973536', '44973536'],
+    ['Dell Black Toner 593-BBJX', '593-BBJX'],
+    ['Cyan Toner Cartridge, Phaser 6500N, PN 106R01594', '106R01594'],
+    ['Black Ink Supply Unit T9441/T9451/T9461', 'T9441/T9451/T9461'],
     ['Black TK-1170', 'TK-1170'],
     ['CK-8511C', 'CK-8511C'],
     ['Canon CRG119 Black Toner', 'CRG119'],
@@ -110,6 +144,13 @@ describe('part number', () => {
     'Toner S/N: CT123456',
     'Black Toner [K1];SN106R01234',
     'Black Toner, PN 000000',
+    'Toner Ser. No. CT123456',
+    'Black Toner Cartridge OKI DATA CORP',
+    'Black Toner MP C4502A',
+    'Matte Black DesignJet T1700',
+    'Canon iR-ADV C5235A Black Toner',
+    'Canon Cartridge 700 pages',
+    'Fuser Kit HP 110V-CE484A, 220V-B5L36A',
     'Ink for SC-T3405',
     'Toner for MX-M266NV',
     'Fuser Kit HP 110V-CE484A, 220V-CE506A',
@@ -126,5 +167,16 @@ describe('part number', () => {
     }));
 
     expect(createMarkers(supplies).map(marker => marker.partNumber)).toEqual([null, null]);
+  });
+
+  test('is null for a drum that shares it with a toner', () => {
+    const supplies = ['Canon 051 Black Toner', 'Canon 051 Black Drum'].map(name => ({
+      name,
+      declaredType: null,
+      colorant: '',
+      levelPct: 50,
+    }));
+
+    expect(createMarkers(supplies).map(marker => marker.partNumber)).toEqual(['051', null]);
   });
 });

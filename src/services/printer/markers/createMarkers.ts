@@ -33,16 +33,13 @@ export function isCartridge({supplyType}: Marker): boolean {
   return supplyType === 'toner' || supplyType === 'ink';
 }
 
-/** A number that cartridges of different colours share names their series and orders none. */
+/** A number that a cartridge shares with another colour or with a drum names a series, not a part. */
 function hasSeriesNumber(marker: Marker, markers: Marker[]): boolean {
-  return (
-    isCartridge(marker) &&
-    markers.some(
-      other =>
-        isCartridge(other) &&
-        other.partNumber === marker.partNumber &&
-        other.color !== marker.color,
-    )
+  return markers.some(
+    other =>
+      isCartridge(other) &&
+      other.partNumber === marker.partNumber &&
+      (other.color !== marker.color || !isCartridge(marker)),
   );
 }
 

@@ -3,17 +3,22 @@ import {compileWords, normalizeWords} from './words';
 
 const WASTE_WORDS = compileWords(
   'waste*|collection|maintenance box|maintenance cartridge|maintenance tank|resttoner*',
+  'collector|disposal|used toner|absorber|alttoner*|tonerabfall*|abfall*|tonersammel*|auffang*',
   'tonerauffang*|wartungsbox|usagée?s?|récupérat*|residual*|scarto|recupero|afval*|отработ*',
   '廢|废|廃|回収|폐토너',
 );
 const DRUM_WORDS = compileWords(
-  'drum*|opc|photoconduct*|imaging unit|trommel*|bildtrommel*|tambour|tambor|tamburo|bęben',
+  'drum*|opc|pcu|pcdu|photo.?conduct*|photoreceptor|imag(?:e|ing) unit|fotoleiter*|fotocondu*',
+  'trommel*|bildtrommel*|belichtungseinheit|bildeinheit|tambour|tambor|tamburo|bęben',
   'барабан*|фотобарабан*|ドラム|感光|드럼',
 );
 const PART_WORDS = compileWords(
   'developer|fus[ei]*|belt|roller|transfer|kit|filter|stapl*|charger|clean*|oil|entwickler*',
+  'ribbon|print.?head|heftklammer*|agrafes?',
 );
 const TONER_WORDS = compileWords('toner*|tóner|тонер*|トナー|碳粉|墨粉|粉盒|토너');
+/** Kyocera and UTAX name a toner by its part number alone. */
+const TONER_NUMBER_PATTERN = /\b[tcp]k-?\d/;
 const INK_WORDS = compileWords(
   'ink|tinte*|encre|tinta|inchiostro|inkt*|bläck*|tusz|чернил*|インク|墨水|잉크',
 );
@@ -47,5 +52,7 @@ export function findSupplyType(name: string, declaredType: SupplyType | null): S
   if (INK_WORDS.test(words)) {
     return 'ink';
   }
-  return isToner || CARTRIDGE_WORDS.test(words) || /^[tcp]k-\d/.test(words) ? 'toner' : 'other';
+  return isToner || CARTRIDGE_WORDS.test(words) || TONER_NUMBER_PATTERN.test(words)
+    ? 'toner'
+    : 'other';
 }
