@@ -33,18 +33,25 @@ function describesOtherPrinter(record: RowRecord, source: RowRecord): boolean {
   });
 }
 
-/** Where the file names each printer once, a row without a name continues the printer above it. */
+/**
+ * Where the file names each printer once, a row without a name continues the printer above it,
+ * unless it repeats one of that printer's cartridges.
+ */
 function fillPrinterNames(records: RowRecord[], report: Report): RowRecord[] {
   const canContinue = !hasRepeatedNames(records);
   const namedRecords: RowRecord[] = [];
   let source: RowRecord | null = null;
+  const cartridgeKeys = new Set<string>();
   let continuedCount = 0;
   for (const record of records) {
     const {row, cells} = record;
+    const cartridgeKey = getCellKey(cells.cartridge);
+    const isRepeated = cartridgeKey !== '' && cartridgeKeys.has(cartridgeKey);
     if (cells.printer.kind !== 'empty') {
       source = record;
+      cartridgeKeys.clear();
       namedRecords.push(record);
-    } else if (canContinue && source && !describesOtherPrinter(record, source)) {
+    } else if (canContinue && source && !isRepeated && !describesOtherPrinter(record, source)) {
       const {printer, printerTag, location} = source.cells;
       namedRecords.push({...record, cells: {...cells, printer, printerTag, location}});
       continuedCount += 1;
@@ -52,6 +59,7 @@ function fillPrinterNames(records: RowRecord[], report: Report): RowRecord[] {
       source = null;
       report.errors.push(createMessage(row, 'missingValue', {field: getFieldLabel('printer')}));
     }
+    cartridgeKeys.add(cartridgeKey);
   }
   if (continuedCount > 0) {
     report.notices.push(createMessage(null, 'continuedRows', {rowCount: continuedCount}));

@@ -110,6 +110,12 @@ describe('columns', () => {
     expect(parsed).toMatchObject({currencyMark: 'EUR', errors: []});
   });
 
+  it('does not take "VAT" in a header for a currency', () => {
+    const parsed = parseCsvLines(`${SHORT_HEADER},Price ex VAT`, 'A,Black,X1,£80');
+
+    expect(parsed).toMatchObject({currencyMark: '£', errors: []});
+  });
+
   it('notes an unknown column', () => {
     const {notices} = parseCsvLines(`${SHORT_HEADER},Owner`, 'A,Black,X1,Sam');
 
@@ -166,6 +172,18 @@ describe('printers', () => {
     const {errors} = parseCsvLines(SHORT_HEADER, 'A,Black,X1', 'A,Cyan,X2', ',Black,X3');
 
     expect(errors).toEqual([matchMessage(4, 'Printer is empty')]);
+  });
+
+  it('reports an empty name whose row repeats a cartridge of the printer above', () => {
+    const {errors} = parseCsvLines(SHORT_HEADER, 'A,Black,X1', ',Black,X2');
+
+    expect(errors).toEqual([matchMessage(3, 'Printer is empty')]);
+  });
+
+  it('reports a cartridge that was sorted above the header', () => {
+    const {errors} = parseCsvLines('Hall,Black,CF410A', SHORT_HEADER, 'Studio,Black,TN-760');
+
+    expect(errors).toEqual([matchMessage(1, 'above the column names in row 2')]);
   });
 
   it('reports an empty name beside another location', () => {

@@ -3,13 +3,13 @@ import {
   FIELDS,
   getColumnLetter,
   getFieldLabel,
-  getHeaderCurrency,
   recognizeColumns,
   REQUIRED_FIELDS,
   type ColumnMapping,
 } from './columns';
 import {detectScales} from './fractions';
 import {groupRecords} from './groupRecords';
+import {getHeaderCurrency} from './matchHeader';
 import {getCurrencyMarks, type FileContext} from './parseCartridge';
 import {parsePrinter, type ParsedPrinter} from './parsePrinter';
 import {readRecords, type RowRecord} from './readRecords';

@@ -1,7 +1,15 @@
 // Separates a table's data rows from its notes, totals, repeated headers and malformed rows.
+import {findPartNumber} from '../../services/printer/markers/partNumber';
 import {hasSameItems} from '../../utils/collections';
+import {MAX_PART_NUMBER_LENGTH} from '../cartridges/cartridgeSchema';
 import {getNameKey, NO_CARTRIDGES_MARKER, parseCell, type Cell} from './cellText';
-import {countRecognizedFields, FIELDS, type ColumnMapping, type Field} from './columns';
+import {
+  countRecognizedFields,
+  FIELDS,
+  REQUIRED_FIELDS,
+  type ColumnMapping,
+  type Field,
+} from './columns';
 import {countFilledCells, type Table, type TableRow} from './readTable';
 import {createMessage, type Report} from './rowMessages';
 
@@ -87,6 +95,18 @@ function isHeaderRow(tableRow: TableRow, {header}: Table, mapping: ColumnMapping
   );
 }
 
+/** Sorting a sheet together with its header, or a second table, leaves data above the header. */
+function reportLeadingData({header, leadingRows}: Table, report: Report): void {
+  for (const {row, cells} of leadingRows) {
+    const hasPartNumber = cells.some(
+      cell => cell.length <= MAX_PART_NUMBER_LENGTH && findPartNumber(cell) === cell,
+    );
+    if (hasPartNumber && countFilledCells(cells) >= REQUIRED_FIELDS.length) {
+      report.errors.push(createMessage(row, 'aboveHeader', {headerRow: header.row}));
+    }
+  }
+}
+
 function createRecord(tableRow: TableRow, mapping: ColumnMapping, isMalformed: boolean): RowRecord {
   const cells = {} as Record<Field, Cell>;
   for (const field of FIELDS) {
@@ -98,6 +118,7 @@ function createRecord(tableRow: TableRow, mapping: ColumnMapping, isMalformed: b
 }
 
 export function readRecords(table: Table, mapping: ColumnMapping, report: Report): RowRecord[] {
+  reportLeadingData(table, report);
   const footerRow = findFooterRow(table);
   const hasOverflow = createOverflowTest(table, mapping);
   const records: RowRecord[] = [];

@@ -28,6 +28,8 @@ export interface Table {
   header: TableRow;
   /** False when the header is only the first row of the greatest width, and may hold data. */
   isHeaderRecognized: boolean;
+  /** The rows above the header that are not empty, such as a title. */
+  leadingRows: TableRow[];
   /** The rows below the header that are not empty. */
   rows: TableRow[];
 }
@@ -108,14 +110,19 @@ export function readTable(bytes: Uint8Array): TableResult {
   if (cellCount < MIN_HEADER_FIELD_COUNT) {
     return createFailure(createMessage(null, 'noColumns'));
   }
-  const [header, ...rows] = data
+  const filledRows = data
     .map((cells, index) => ({row: index + 1, cells: cells.map(cleanText)}))
-    .filter(({row, cells}) => row >= headerRow && cells.some(Boolean));
+    .filter(({cells}) => cells.some(Boolean));
+  const leadingRows = filledRows.filter(({row}) => row < headerRow);
+  const [header, ...rows] = filledRows.slice(leadingRows.length);
   if (rows.length > MAX_ROW_COUNT) {
     return createFailure(createMessage(null, 'tooManyRows'));
   }
   const isHeaderRecognized = fieldCount >= MIN_HEADER_FIELD_COUNT;
-  return {table: mergeUnitRow({delimiter, header, isHeaderRecognized, rows}), error: null};
+  return {
+    table: mergeUnitRow({delimiter, header, isHeaderRecognized, leadingRows, rows}),
+    error: null,
+  };
 }
 
 /** The same table with its header row read as data. */

@@ -164,6 +164,8 @@ export const transfer = {
     duplicateColumns: 'Several columns could be "{{field}}": {{columns}}. Keep one of them.',
     secondTable:
       'A table with different columns starts here, so the rest was not read. Put it in a file of its own.',
+    aboveHeader:
+      'This row is above the column names in row {{headerRow}}, so it was not read. Move it below them.',
     tooManyCells:
       'This row has {{cellCount}} cells but there are {{columnCount}} columns. Put quotation marks around a value with a comma in it, like "80,50".',
     missingValue: '{{field}} is empty. Fill it in.',
