@@ -1,16 +1,9 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {splitIntoChunks} from '../../utils/collections';
 import type {KeyValueStorage} from '../types';
 
 /** The library binds one SQL variable per key, and SQLite allows 999 before Android 12. */
 const MAX_KEYS_PER_QUERY = 900;
-
-function splitIntoBatches(keys: string[]): string[][] {
-  const batches: string[][] = [];
-  for (let start = 0; start < keys.length; start += MAX_KEYS_PER_QUERY) {
-    batches.push(keys.slice(start, start + MAX_KEYS_PER_QUERY));
-  }
-  return batches;
-}
 
 /**
  * A named database is SQLite on both platforms, and `setMany` is one transaction. The library's
@@ -22,11 +15,13 @@ export function createNativeStorage(databaseName: string): KeyValueStorage {
     getAllKeys: () => database.getAllKeys(),
     setMany: entries => database.setMany(entries),
     async getMany(keys) {
-      const batches = await Promise.all(splitIntoBatches(keys).map(database.getMany));
+      const batches = await Promise.all(
+        splitIntoChunks(keys, MAX_KEYS_PER_QUERY).map(database.getMany),
+      );
       return Object.assign({}, ...batches);
     },
     async removeMany(keys) {
-      for (const batch of splitIntoBatches(keys)) {
+      for (const batch of splitIntoChunks(keys, MAX_KEYS_PER_QUERY)) {
         await database.removeMany(batch);
       }
     },
