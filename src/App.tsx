@@ -4,7 +4,7 @@ import {HeaderSlotContext} from './components/Header';
 import {UiProviders} from './components/UiProviders';
 import {useAppSelector} from './hooks/useStore';
 import {RootNavigator} from './navigation/RootNavigator';
-import {PlatformContext} from './platform/PlatformContext';
+import {PlatformContext, usePlatform} from './platform/PlatformContext';
 import type {Runtime} from './runtime';
 import {StartupScreen} from './screens/startup/StartupScreen';
 import {SyncBanners} from './screens/startup/SyncBanners';
@@ -43,17 +43,24 @@ export function AppProviders({
 
 function ThemedProviders({children}: {children: ReactNode}): ReactElement {
   const appearance = useAppSelector(state => state.preferences.appearance);
-  return <UiProviders appearance={appearance}>{children}</UiProviders>;
+  const platform = usePlatform();
+  useEffect(() => platform.appearance.setColorScheme(appearance), [appearance, platform]);
+  // The key resets navigation, dialogs and sheets when a session begins, ends or changes workspace.
+  const workspaceId = useAppSelector(state => state.session.current?.workspace_id);
+  return (
+    <UiProviders key={workspaceId} appearance={appearance}>
+      {children}
+    </UiProviders>
+  );
 }
 
 function AppContent(): ReactElement {
   const isReady = useAppSelector(
     ({syncStatus}) => syncStatus.isLoaded && !syncStatus.hasReadFailure,
   );
-  // The key resets the navigation state when the user moves to another workspace.
-  const workspaceId = useAppSelector(state => state.session.current?.workspace_id);
+  const isSignedIn = useAppSelector(state => state.session.current !== null);
   if (!isReady) {
     return <StartupScreen />;
   }
-  return <RootNavigator key={workspaceId} isSignedIn={workspaceId !== undefined} />;
+  return <RootNavigator isSignedIn={isSignedIn} />;
 }

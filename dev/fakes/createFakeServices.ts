@@ -59,6 +59,7 @@ export function createFakeServices(overrides: Partial<PlatformServices> = {}): P
     files: createFakeFiles(),
     links: createFakeLinks(),
     locale: {languageTag: 'en-US', currency: 'USD'},
+    appearance: {setColorScheme: () => undefined},
     datePicker,
     DatePicker: datePicker.Component,
   };

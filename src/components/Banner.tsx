@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useTheme} from '../theme/ThemeProvider';
 import {getTint, type Tone} from '../theme/themes';
 import {radii, spacing} from '../theme/tokens';
+import {joinTexts} from '../utils/joinTexts';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
@@ -41,11 +43,17 @@ export function Banner({
   const {colors} = useTheme();
   // The tint of the dark amber that `low` text needs is brown, so warnings have their own surface.
   const backgroundColor = tone === 'low' ? colors.lowSurface : getTint(colors[tone]);
+  // A strip is mounted once per screen in the stack, so it would be announced repeatedly.
+  const isUrgent = !isStrip && tone === 'out';
+  useAnnouncement(isUrgent ? joinTexts([title, message], '. ') : undefined);
   return (
     <View style={[styles.banner, isStrip && styles.strip, {backgroundColor}]}>
       <Icon name={icon} size={isStrip ? 18 : 20} color={tone} />
       <View style={styles.body}>
-        <View accessible role={tone === 'out' ? 'alert' : 'status'} aria-live="polite">
+        <View
+          accessible
+          role={tone === 'out' ? 'alert' : 'status'}
+          aria-live={isUrgent ? 'off' : 'polite'}>
           {title ? <Text variant="bodyStrong">{title}</Text> : null}
           <Text
             variant={isStrip ? 'secondaryStrong' : 'secondary'}

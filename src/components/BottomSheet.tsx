@@ -6,6 +6,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {radii, spacing} from '../theme/tokens';
 import {Backdrop} from './Backdrop';
@@ -28,6 +29,7 @@ export function BottomSheet({title, subtitle, onClose, children}: BottomSheetPro
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <Overlay onClose={onClose}>
       <View

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useRequiredContext} from '../hooks/useRequiredContext';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {spacing} from '../theme/tokens';
@@ -79,6 +80,7 @@ function ConfirmDialog({
   const {t} = useTranslation();
   const styles = useStyles();
   const cancelDialog = (): void => onAnswer(false);
+  useAnnouncement(title);
   return (
     <Overlay onClose={cancelDialog}>
       <View

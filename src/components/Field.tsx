@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {spacing} from '../theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -24,6 +25,7 @@ export function Field({
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
   const {t} = useTranslation();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -38,12 +40,7 @@ export function Field({
       {error ? (
         <View style={styles.errorRow}>
           <Icon name="alert-circle" size={16} color="out" />
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="secondaryStrong"
-            color="out"
-            style={styles.errorText}>
+          <Text role="alert" variant="secondaryStrong" color="out" style={styles.errorText}>
             {error}
           </Text>
         </View>

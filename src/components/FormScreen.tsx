@@ -1,8 +1,9 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, TextInput, View} from 'react-native';
+import {KeyboardAvoidingView, TextInput, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {spacing} from '../theme/tokens';
+import {FormScrollView} from './FormScrollView';
 import {FormInputsContext} from './FormTextField';
 import {Screen, type ScreenProps} from './Screen';
 
@@ -22,9 +23,9 @@ export function FormScreen({children, footer, ...headerProps}: FormScreenProps):
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={styles.body}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <FormScrollView>
           <FormInputsContext value={inputsByName}>{children}</FormInputsContext>
-        </ScrollView>
+        </FormScrollView>
         {footer ? (
           <View style={[styles.footer, {paddingBottom: insets.bottom + spacing.md}]}>{footer}</View>
         ) : null}
@@ -35,7 +36,6 @@ export function FormScreen({children, footer, ...headerProps}: FormScreenProps):
 
 const useStyles = createThemedStyles(({colors}) => ({
   body: {flex: 1},
-  content: {flexGrow: 1, gap: spacing.lg, padding: spacing.lg},
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.md,

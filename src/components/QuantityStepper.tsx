@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {MIN_TARGET_SIZE, spacing} from '../theme/tokens';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -21,6 +22,7 @@ export function QuantityStepper({
   maximum = 9999,
 }: QuantityStepperProps): ReactElement {
   const {t} = useTranslation();
+  useAnnouncement(String(value));
   return (
     <View style={styles.row}>
       <IconButton
@@ -30,7 +32,7 @@ export function QuantityStepper({
         isDisabled={value <= minimum}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="figure" isCentered aria-live="polite" style={styles.value}>
+      <Text variant="figure" isCentered style={styles.value}>
         {value}
       </Text>
       <IconButton

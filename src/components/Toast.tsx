@@ -2,6 +2,7 @@ import {createContext, useEffect, useState, type ReactElement, type ReactNode} f
 import {AccessibilityInfo, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {useRequiredContext} from '../hooks/useRequiredContext';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {useTheme} from '../theme/ThemeProvider';
@@ -33,6 +34,7 @@ const ToastContext = createContext<((toast: ToastOptions) => void) | null>(null)
 
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) {
@@ -47,7 +49,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast {...toast} onClose={() => setToast(null)} />}
+      {toast && <Toast {...toast} keyboardHeight={keyboardHeight} onClose={() => setToast(null)} />}
     </ToastContext>
   );
 }
@@ -57,17 +59,17 @@ export function useToast(): (toast: ToastOptions) => void {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
-function Toast({
-  message,
-  tone = 'ok',
-  action,
-  onClose,
-}: ToastOptions & {onClose(): void}): ReactElement {
+interface ToastProps extends ToastOptions {
+  keyboardHeight: number;
+  onClose(): void;
+}
+
+function Toast({message, tone = 'ok', action, keyboardHeight, onClose}: ToastProps): ReactElement {
   const {colors} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.layer, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+    <View style={[styles.layer, {bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET}]}>
       <Animated.View
         entering={FadeInDown.duration(200)}
         style={[styles.toast, !action && styles.passive, {borderLeftColor: colors[tone]}]}>

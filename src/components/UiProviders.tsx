@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {initialWindowMetrics, SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {i18n} from '../i18n/i18n';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {ThemeProvider, type Appearance} from '../theme/ThemeProvider';
@@ -45,7 +45,11 @@ function RootView({children}: {children: ReactNode}): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaView edges={['left', 'right']} style={styles.root}>
+          {children}
+        </SafeAreaView>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -118,6 +118,11 @@ export interface DeviceLocale {
   currency: string;
 }
 
+export interface SystemAppearance {
+  /** Sets the scheme of the system's own views in the app, such as dialogs and share sheets. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
+}
+
 /** The picker is open while it is mounted. Dates are `YYYY-MM-DD` in the device's time zone. */
 export interface DatePickerProps {
   value: string;
@@ -145,5 +150,6 @@ export interface PlatformServices {
   files: Files;
   links: Links;
   locale: DeviceLocale;
+  appearance: SystemAppearance;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {createPrinterReader} from '../../services/printer/createPrinterReader';
 import type {PlatformServices} from '../types';
+import {nativeAppearance} from './appearance';
 import {nativeBackgroundTasks} from './backgroundTasks';
 import {nativeClipboard} from './clipboard';
 import {nativeCrypto} from './crypto';
@@ -35,6 +36,7 @@ export function createNativeServices(serverUrl: string): PlatformServices {
     files: nativeFiles,
     links: nativeLinks,
     locale: getDeviceLocale(),
+    appearance: nativeAppearance,
     DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   };
 }

@@ -1,12 +1,13 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {LegalLinks} from '../../components/LegalLinks';
 import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
+import {useKeyboardResize} from '../../hooks/useKeyboardResize';
 import {useAppSelector} from '../../hooks/useStore';
 import {createThemedStyles} from '../../theme/createThemedStyles';
 import {spacing} from '../../theme/tokens';
@@ -23,6 +24,8 @@ export function SignInScreen(): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  // The form is at the end of the content.
+  const handleLayout = useKeyboardResize(() => scrollView.current?.scrollToEnd());
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -31,8 +34,7 @@ export function SignInScreen(): ReactElement {
         ref={scrollView}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        // The keyboard shrinks this view; the form is at the end of its content.
-        onLayout={() => Keyboard.isVisible() && scrollView.current?.scrollToEnd()}
+        onLayout={handleLayout}
         contentContainerStyle={[styles.content, {paddingBottom: insets.bottom}]}>
         <View style={styles.hero}>
           <Logo />

@@ -1,25 +1,29 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StatusBar, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {Logo} from '../../components/Logo';
+import {Text} from '../../components/Text';
 import {resumeFailedReads} from '../../features/session/sessionThunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {createThemedStyles} from '../../theme/createThemedStyles';
+import {useTheme} from '../../theme/ThemeProvider';
 import {spacing} from '../../theme/tokens';
 
 /** Continues the launch screen while storage is read, and offers a way on when a read fails. */
 export function StartupScreen(): ReactElement {
   const {t} = useTranslation('sync');
   const styles = useStyles();
+  const {isDark} = useTheme();
   const hasReadFailure = useAppSelector(state => state.syncStatus.hasReadFailure);
   if (hasReadFailure) {
     return <ReadFailure />;
   }
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.splash}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Logo />
     </View>
   );
@@ -27,6 +31,7 @@ export function StartupScreen(): ReactElement {
 
 function ReadFailure(): ReactElement {
   const {t} = useTranslation('sync', {keyPrefix: 'readFailure'});
+  const {t: tCommon} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const askConfirmation = useConfirm();
@@ -45,7 +50,11 @@ function ReadFailure(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <SafeAreaView edges={['top']} style={styles.statusBar} />
+      <SafeAreaView edges={['top']} style={styles.header}>
+        <Text role="heading" aria-level={1} variant="title" color="onPrimary">
+          {tCommon('appName')}
+        </Text>
+      </SafeAreaView>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           illustration="error"
@@ -61,7 +70,7 @@ function ReadFailure(): ReactElement {
 
 const useStyles = createThemedStyles(({colors}) => ({
   screen: {flex: 1},
-  statusBar: {backgroundColor: colors.header},
+  header: {padding: spacing.lg, backgroundColor: colors.header},
   content: {flexGrow: 1, padding: spacing.xxl},
-  splash: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.header},
+  splash: {flex: 1, alignItems: 'center', justifyContent: 'center'},
 }));

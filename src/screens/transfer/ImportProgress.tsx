@@ -16,6 +16,7 @@ import {
   type ImportStatus,
 } from '../../features/transfer/importSelectors';
 import type {PlannedPrinter} from '../../features/transfer/planImport';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useStore';
 import type {Tone} from '../../theme/themes';
@@ -66,6 +67,8 @@ export function ImportProgress({
   const status = useAppSelector(state => selectImportStatus(state, marker));
   const {illustration, steps} = STAGES[status];
   const isRejected = status === 'rejected';
+  const title = t(`progress.titles.${status}`);
+  useAnnouncement(title);
 
   return (
     <FormScreen
@@ -82,10 +85,10 @@ export function ImportProgress({
           />
         )
       }>
-      <View aria-live="polite" style={styles.summary}>
+      <View style={styles.summary}>
         <EmptyState
           illustration={illustration}
-          title={t(`progress.titles.${status}`)}
+          title={title}
           message={isRejected ? t('progress.rejected') : describeAdditions(additions)}
         />
       </View>

@@ -6,6 +6,7 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FormScreen} from '../../../components/FormScreen';
 import {FormTextField} from '../../../components/FormTextField';
+import {ScrollIntoView} from '../../../components/ScrollIntoView';
 import {selectNeedsProForPrinter} from '../../../features/workspace/workspaceSelectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../hooks/useStore';
@@ -73,7 +74,11 @@ export function PrinterForm(options: PrinterFormOptions): ReactElement {
           onFind={openFindPrinters}
           onTargetChange={discardTest}
         />
-        <TestResult test={test} printer={printer} />
+        {test.status !== 'idle' && (
+          <ScrollIntoView key={test.status}>
+            <TestResult test={test} printer={printer} />
+          </ScrollIntoView>
+        )}
         {test.status !== 'running' && test.status !== 'passed' && (
           <DraftSection offersSets={isBlankForm} onChange={setDrafts} />
         )}

@@ -12,6 +12,7 @@ import {getDeviceName} from '../../../features/autoRead/describeReading';
 import {isOtherDevice, matchReading} from '../../../features/autoRead/readEdits';
 import {selectPrinterCartridges} from '../../../features/cartridges/cartridgeSelectors';
 import type {PrinterFormValues} from '../../../features/printerSetup/printerFormValues';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {PrinterReading} from '../../../platform/printerTypes';
 import type {Printer} from '../../../services/api/types';
@@ -35,18 +36,20 @@ export function ReadingCard({reading, printer}: ReadingCardProps): ReactElement 
   const markerIndices = printer ? matchReading(printer, cartridges, reading) : [];
   const cartridgeCount = markers.filter(isCartridge).length || markers.length;
   const otherCount = markers.length - cartridgeCount;
+  const foundText = t('result.found', {count: cartridgeCount});
+  useAnnouncement(foundText);
   const hasUnreportedLevel = values.drafts.some(
     ({isSelected, marker_index}) => isSelected && markers[marker_index ?? -1]?.levelPct === null,
   );
   return (
     <Card>
-      <View accessible role="status" aria-live="polite" style={styles.header}>
+      <View accessible role="status" style={styles.header}>
         <RowContent
           icon="check-circle-outline"
           tone="ok"
           title={getDeviceName(reading) || t('result.unnamed')}
           subtitle={joinTexts([
-            t('result.found', {count: cartridgeCount}),
+            foundText,
             otherCount > 0 && t('result.others', {count: otherCount}),
           ])}
         />
