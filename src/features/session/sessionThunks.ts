@@ -1,5 +1,7 @@
+import {ConnectionError} from '../../services/api/errors';
 import type {AppThunk} from '../../store';
 import type {RecoveryChoice} from '../../sync/storage/ReadRecovery';
+import {selectPendingCount} from '../workspace/workspaceSelectors';
 
 export function requestCode(email: string): AppThunk {
   return (_dispatch, _getState, {api}) => api.requestCode(email);
@@ -28,4 +30,15 @@ export function syncNow(): AppThunk<Promise<boolean>> {
 
 export function resumeFailedReads(choice: RecoveryChoice): AppThunk<void> {
   return (_dispatch, _getState, {sync}) => sync.resumeFailedReads(choice);
+}
+
+/** Pushes the queue before an action that would erase it. Rejects while an edit is still pending. */
+export function flushQueue(): AppThunk {
+  return async (_dispatch, getState, {sync}) => {
+    await sync.syncNow();
+    const pendingCount = selectPendingCount(getState());
+    if (pendingCount > 0) {
+      throw new ConnectionError(`flushQueue left ${pendingCount} mutations pending`);
+    }
+  };
 }

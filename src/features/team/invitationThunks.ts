@@ -1,5 +1,6 @@
 import type {Invitation} from '../../services/api/types';
 import type {AppThunk} from '../../store';
+import {flushQueue} from '../session/sessionThunks';
 import {selectUserId} from '../workspace/workspaceSelectors';
 import {invitationsLoaded} from './invitationsSlice';
 
@@ -17,7 +18,7 @@ export function loadInvitations(): AppThunk {
 export function acceptInvitation({id, requirement}: Invitation): AppThunk {
   return async (dispatch, _getState, {api, sync}) => {
     // Queued edits can change what accepting requires, and the server then refuses `requirement`.
-    await sync.syncNow();
+    await dispatch(flushQueue());
     const session = await api.acceptInvitation(id, requirement).catch(async error => {
       await dispatch(loadInvitations());
       throw error;

@@ -1,4 +1,5 @@
 import type {AppThunk} from '../../store';
+import {flushQueue} from '../session/sessionThunks';
 
 /** Inviting an address that is already invited sends its e-mail again. */
 export function inviteMember(email: string): AppThunk {
@@ -16,9 +17,9 @@ export function removeMember(memberId: string): AppThunk {
 }
 
 export function leaveWorkspace(ownMemberId: string): AppThunk {
-  return async (_dispatch, _getState, {api, sync}) => {
+  return async (dispatch, _getState, {api, sync}) => {
     // Queued edits belong to the team, and cannot be sent after leaving.
-    await sync.syncNow();
+    await dispatch(flushQueue());
     await api.removeMember(ownMemberId);
     await sync.endSession('left_workspace');
   };
