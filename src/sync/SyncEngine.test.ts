@@ -15,6 +15,7 @@ import {waitForState} from './state/syncState';
 const printer = buildPrinter({name: 'Confidential printer'});
 const cartridge = buildCartridge(printer);
 const records = {printers: [printer], cartridges: [cartridge]};
+const memberSession = buildSession({user_id: MEMBER_USER_ID, email: 'member@example.com'});
 
 function disconnectServer({api}) {
   api.sendWrite.mockRejectedValue(new ConnectionError());
@@ -213,8 +214,22 @@ describe('ending a session', () => {
   test('hides the queue from the next user', async () => {
     const {runtime, store} = await startWithPendingEdit();
     await runtime.sync.endSession('session_expired');
-    await runtime.sync.beginSession(buildSession({user_id: MEMBER_USER_ID}));
+    await runtime.sync.beginSession(memberSession);
     expect(store.getState().queue.pending).toEqual([]);
+  });
+
+  test('keeps the stored queue when another user signs in', async () => {
+    const app = await startWithPendingEdit();
+    await app.runtime.sync.endSession('signed_out');
+    await app.runtime.sync.beginSession(memberSession);
+    expect(getQueueKeys(app)).not.toEqual([]);
+  });
+
+  test('erases the queue of a deleted account when its address signs in again', async () => {
+    const app = await startWithPendingEdit();
+    await app.runtime.sync.endSession('signed_out');
+    await app.runtime.sync.beginSession(buildSession({user_id: 'new', workspace_id: 'new'}));
+    expect(getQueueKeys(app)).toEqual([]);
   });
 
   test('discards a pull that arrives afterwards', async () => {

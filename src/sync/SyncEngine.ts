@@ -97,7 +97,7 @@ export class SyncEngine {
       if (!(await this.cacheWriter.writeCache())) {
         throw new StorageError('beginSession could not erase the stored cache');
       }
-      await new QueueStorage(storage, session).eraseQueuesOfOtherWorkspaces();
+      await new QueueStorage(storage, session).eraseObsoleteQueues();
       await writeSession(platform.secureStorage, session);
       await this.openSession(session);
       this.startSessionSync();

@@ -5,10 +5,13 @@ import type {ReadRecovery} from './ReadRecovery';
 
 /** Increment when the shape of `Mutation` changes, and convert older entries in `readEntry`. */
 const QUEUE_VERSION = 1;
+const KEY_PREFIX = 'queue/';
 const SEQUENCE_DIGIT_COUNT = 12;
 
 interface StoredEntry {
   version: number;
+  /** The author's address, which outlasts the user id when an account is deleted and recreated. */
+  email?: string;
   mutations: Mutation[];
 }
 
@@ -18,6 +21,7 @@ interface StoredEntry {
  */
 export class QueueStorage {
   private readonly storage: EncryptedStorage;
+  private readonly email: string;
   private readonly userPrefix: string;
   private readonly prefix: string;
   private readonly keyByLastMutationId = new Map<string, string>();
@@ -25,7 +29,8 @@ export class QueueStorage {
 
   constructor(storage: EncryptedStorage, session: Session) {
     this.storage = storage;
-    this.userPrefix = `queue/${session.user_id}/`;
+    this.email = session.email;
+    this.userPrefix = `${KEY_PREFIX}${session.user_id}/`;
     this.prefix = `${this.userPrefix}${session.workspace_id}/`;
   }
 
@@ -49,7 +54,7 @@ export class QueueStorage {
   async appendMutations(mutations: Mutation[]): Promise<void> {
     const key = this.prefix + String(this.nextSequenceNumber).padStart(SEQUENCE_DIGIT_COUNT, '0');
     this.nextSequenceNumber += 1;
-    const entry: StoredEntry = {version: QUEUE_VERSION, mutations};
+    const entry: StoredEntry = {version: QUEUE_VERSION, email: this.email, mutations};
     await this.storage.writeValues({[key]: entry});
     this.indexEntry(key, mutations);
   }
@@ -70,10 +75,24 @@ export class QueueStorage {
     await this.storage.removeValues(await this.storage.listKeys(this.prefix));
   }
 
-  /** A user has one workspace, so a queue for any other can never be sent. */
-  async eraseQueuesOfOtherWorkspaces(): Promise<void> {
-    const keys = await this.storage.listKeys(this.userPrefix);
-    await this.storage.removeValues(keys.filter(key => !key.startsWith(this.prefix)));
+  /** An address has one user and one workspace, so its other queues can never be sent. */
+  async eraseObsoleteQueues(): Promise<void> {
+    const obsoleteKeys: string[] = [];
+    for (const key of await this.storage.listKeys(KEY_PREFIX)) {
+      if (!key.startsWith(this.prefix) && (await this.hasSameAuthor(key))) {
+        obsoleteKeys.push(key);
+      }
+    }
+    await this.storage.removeValues(obsoleteKeys);
+  }
+
+  private async hasSameAuthor(key: string): Promise<boolean> {
+    if (key.startsWith(this.userPrefix)) {
+      return true;
+    }
+    // Another user's unreadable entry must not block this sign-in.
+    const entry = await this.storage.readValue(key).catch(() => undefined);
+    return (entry as StoredEntry | undefined)?.email === this.email;
   }
 
   private async readEntry(key: string): Promise<Mutation[]> {
