@@ -156,6 +156,18 @@ test("stamps an edit with the server's time when the device clock is a day slow"
   expect(Math.abs(Date.parse(event.at) - serverTime)).toBeLessThan(60_000);
 });
 
+test('keeps the clock offset when the app is suspended during a pull', async () => {
+  const {api, runtime, store} = await startTestApp({records});
+  jest.useFakeTimers();
+  api.pullChanges.mockImplementation(async () => {
+    const response = buildSnapshot({...records, server_time: new Date().toISOString()});
+    jest.setSystemTime(Date.now() + DAY_MS);
+    return response;
+  });
+  await runtime.sync.syncNow();
+  expect(store.getState().clock.offsetMs).toBe(0);
+});
+
 test('stamps an edit later than the value that it replaces', async () => {
   const future = new Date(Date.now() + DAY_MS).toISOString();
   const cartridge = {...black, updated_at: future, level_updated_at: future};

@@ -153,7 +153,7 @@ export class SyncLoop {
     this.announcedRevision = 0;
     const startTime = Date.now();
     const response = await this.sendRequest(signal => api.pullChanges(records.revision, signal));
-    store.dispatch(changesPulled({response, deviceTime: (startTime + Date.now()) / 2}));
+    store.dispatch(changesPulled({response, startTime, endTime: Date.now()}));
     onSettled(queue.accepted);
   }
 

@@ -4,8 +4,9 @@ import type {SyncResponse} from '../../services/api/types';
 
 export interface Pull {
   response: SyncResponse;
-  /** The device clock's estimate, in epoch milliseconds, of the instant `response.server_time`. */
-  deviceTime: number;
+  /** The device clock at the start and the end of the request, in epoch milliseconds. */
+  startTime: number;
+  endTime: number;
 }
 
 export const changesPulled = createAction<Pull>('sync/changesPulled');

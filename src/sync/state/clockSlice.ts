@@ -1,5 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {cacheCleared, changesPulled} from './actions';
+import {cacheCleared, changesPulled, type Pull} from './actions';
 
 export interface ClockState {
   /** Server time minus device time. */
@@ -10,15 +10,26 @@ export interface ClockState {
 
 const initialState: ClockState = {offsetMs: 0, lastSyncedAt: null};
 
+/**
+ * Keeps `previousOffsetMs` unless the pull contradicts it. The midpoint of a slow pull is a poor
+ * estimate, and is hours off when the app was suspended before it handled the response.
+ */
+function estimateOffsetMs(previousOffsetMs: number, {response, startTime, endTime}: Pull): number {
+  const serverTime = Date.parse(response.server_time);
+  const deviceTime = serverTime - previousOffsetMs;
+  const isConsistent = deviceTime >= startTime && deviceTime <= endTime;
+  return isConsistent ? previousOffsetMs : Math.round(serverTime - (startTime + endTime) / 2);
+}
+
 export const clockSlice = createSlice({
   name: 'clock',
   initialState,
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(changesPulled, (_, {payload: {response, deviceTime}}) => ({
-        offsetMs: Math.round(Date.parse(response.server_time) - deviceTime),
-        lastSyncedAt: response.server_time,
+      .addCase(changesPulled, (state, {payload: pull}) => ({
+        offsetMs: estimateOffsetMs(state.offsetMs, pull),
+        lastSyncedAt: pull.response.server_time,
       }))
       .addCase(cacheCleared, state => {
         state.lastSyncedAt = null;
