@@ -154,3 +154,10 @@ test('defers the prompt for a background drop until the app is opened', async ()
   await flushPromises();
   expect(notifications.requestCount).toBe(1);
 });
+
+test('notifies of the first drop after one save raised both threshold and level', async () => {
+  const {store, notifications, setLevel} = await startApp();
+  await store.dispatch(updateCartridge(cyan.id, {threshold_pct: 40, level_pct: 50}));
+  await setLevel(25);
+  expect(notifications.shown).toHaveLength(1);
+});

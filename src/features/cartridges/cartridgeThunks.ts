@@ -1,5 +1,6 @@
 import type {CartridgeInput, CartridgePatch} from '../../services/api/types';
 import type {AppThunk, RootState} from '../../store';
+import {getStatus} from '../../sync/cartridgeRules';
 import type {Edit} from '../../sync/mutations';
 import {createTimestamp} from '../../sync/state/clockSlice';
 import {createId} from '../../utils/ids';
@@ -9,6 +10,20 @@ export type CartridgeChanges = Omit<CartridgePatch, 'updated_at'> & {level_pct?:
 /** A timestamp that is later than every value of the cartridge. */
 export function createCartridgeTimestamp(state: RootState, cartridgeId: string): string {
   return createTimestamp(state, state.view.cartridges[cartridgeId]?.updated_at);
+}
+
+function isMadeLowByThreshold(
+  state: RootState,
+  cartridgeId: string,
+  thresholdPct?: number,
+): boolean {
+  const cartridge = state.view.cartridges[cartridgeId];
+  return (
+    cartridge !== undefined &&
+    thresholdPct !== undefined &&
+    getStatus(cartridge) === 'ok' &&
+    getStatus({...cartridge, threshold_pct: thresholdPct}) !== 'ok'
+  );
 }
 
 /** The edits for `changes`: a patch for the fields, and a manual level event for `level_pct`. */
@@ -28,7 +43,8 @@ export function buildCartridgeEdits(
       body: {id: createId(), cartridge_id: cartridgeId, level_pct, source: 'manual', at},
     });
   }
-  return edits;
+  // With the patch first, the old level would set `alerted` even if the new level is OK.
+  return isMadeLowByThreshold(state, cartridgeId, fields.threshold_pct) ? edits.reverse() : edits;
 }
 
 /** Resolves to the new cartridge's id. */
