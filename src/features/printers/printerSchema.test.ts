@@ -28,3 +28,11 @@ test('auto-read requires an address', () => {
 test('a manual printer needs no address', () => {
   expect(validatePrinter({auto_read: false, ip_address: ''}).fields.ip_address).toBeNull();
 });
+
+test('a name of control characters counts as empty', () => {
+  expect(validatePrinter({name: '\x1a'}).errors).toEqual({name: 'Fill this in.'});
+});
+
+test('a name loses a truncated emoji and keeps a whole one', () => {
+  expect(validatePrinter({name: 'Desk 🖨🖨'.slice(0, -1)}).fields.name).toBe('Desk 🖨');
+});

@@ -3,13 +3,16 @@ import type {Replacement} from '../../services/api/types';
 import {getToday} from '../../utils/dates';
 import {costSchema, createFieldError, createOptionalTextSchema} from '../validation/fieldSchemas';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
+/** The API's limit. The iOS date picker offers earlier years. */
+const MIN_DATE = '1900-01-01';
 
 export type ReplacementFields = Pick<Replacement, 'replaced_on' | 'cost' | 'note'>;
 
 export const replacementSchema = Joi.object<ReplacementFields>({
   replaced_on: Joi.string()
     .custom((date, helpers) => (date > getToday() ? createFieldError(helpers, 'futureDate') : date))
+    .custom((date, helpers) => (date < MIN_DATE ? createFieldError(helpers, 'earlyDate') : date))
     .required(),
   cost: costSchema,
   note: createOptionalTextSchema(MAX_NOTE_LENGTH),

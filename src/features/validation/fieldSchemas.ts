@@ -15,9 +15,19 @@ export function createFieldError(
   return helpers.error('any.invalid', {messageKey});
 }
 
+/** The server counts a text of control characters and spaces as empty. */
+// eslint-disable-next-line no-control-regex
+const BLANK_PATTERN = /^[\x00-\x20]+$/;
+/** The first half of an emoji that a length limit cut. The server refuses JSON that holds one. */
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDBFF](?![\uDC00-\uDFFF])/g;
+
 /** Trimmed text in which blank counts as absent. */
 function createTextSchema(): Joi.StringSchema {
-  return Joi.string().trim().empty(['', null]);
+  return Joi.string()
+    .trim()
+    .replace(LONE_SURROGATE_PATTERN, '')
+    .replace(BLANK_PATTERN, '')
+    .empty(['', null]);
 }
 
 export function createRequiredTextSchema(maxLength: number): Joi.StringSchema {

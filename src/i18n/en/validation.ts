@@ -7,6 +7,7 @@ export const validation = {
   ipAddress: 'Enter four numbers from 0 to 255 with dots between them, like 192.168.1.20.',
   percent: 'Enter a whole number from 0 to 100.',
   futureDate: 'Choose today or an earlier date.',
+  earlyDate: 'Choose a date in 1900 or later.',
   costInvalid: 'Enter an amount like 80 or 80.50.',
   costNegative: "A cost can't be negative.",
   costAmbiguous:

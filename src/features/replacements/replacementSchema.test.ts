@@ -1,0 +1,9 @@
+import {getFieldErrors} from '../validation/validateFields';
+import {replacementSchema} from './replacementSchema';
+
+test.each([
+  ['1899-12-31', 'Choose a date in 1900 or later.'],
+  ['9999-01-01', 'Choose today or an earlier date.'],
+])('date %s is an error', (replaced_on, message) => {
+  expect(getFieldErrors(replacementSchema, {replaced_on})).toEqual({replaced_on: message});
+});
