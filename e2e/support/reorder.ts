@@ -4,6 +4,7 @@ import {unwrapResponse} from '../../dev/api/apiClient';
 import {seedPrinters} from '../../dev/api/seeding';
 import {getPartMinimumId} from '../../src/features/stock/partKey';
 import type {ImportedPrinter} from '../../src/services/api/types';
+import {getButton, getRow} from './coreActions';
 
 const SPELLINGS = ['W2030A', 'w2030a', 'W2030-A', 'W 2030 A', 'W2030A', 'W2030–A'];
 
@@ -32,7 +33,7 @@ export async function seedMinimum(
 }
 
 export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).last().click();
+  return getButton(page, name).last().click();
 }
 
 export function openReorder(page: Page): Promise<void> {
@@ -45,7 +46,7 @@ export function showByPart(page: Page): Promise<void> {
 
 /** Opens a part's detail from the Spares screen or from the by-part view. */
 export function openPart(page: Page, partNumber: string): Promise<void> {
-  return page.getByRole('button', {name: new RegExp(`^${partNumber},`)}).click();
+  return getRow(page, partNumber).click();
 }
 
 /** The arithmetic of a part, whose accessible name ends with the quantity to buy. */

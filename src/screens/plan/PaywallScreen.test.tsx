@@ -1,8 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {BILLING_FAILURE_MESSAGE} from '../../../dev/fakes/fakeBilling';
 import {acceptReceipts} from '../../../dev/testing/acceptReceipts';
 import {buildSession, buildWorkspace, MEMBER_USER_ID} from '../../../dev/testing/builders';
+import {pressControl} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {unavailableBilling} from '../../platform/native/unavailableBilling';
 import {ConnectionError} from '../../services/api/errors';
@@ -11,10 +12,6 @@ async function renderPaywall({params = undefined, ...options} = {}) {
   const app = await renderApp({route: {name: 'Paywall', params}, ...options});
   acceptReceipts(app);
   return app;
-}
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
 }
 
 test('preselects the yearly plan and shows its saving', async () => {
@@ -31,39 +28,39 @@ test('states the renewal terms of the chosen plan', async () => {
 test('buys the chosen plan', async () => {
   const {services} = await renderPaywall();
   fireEvent.press(screen.getByRole('radio', {name: /^Monthly/}));
-  await pressButton('Subscribe for $4.99 a month');
+  await pressControl('Subscribe for $4.99 a month');
   expect(services.billing.purchasedPlanIds).toEqual(['pro_monthly']);
 });
 
 test('returns to the previous screen after a purchase', async () => {
   await renderPaywall();
-  await pressButton(/^Subscribe/);
+  await pressControl(/^Subscribe/);
   expect(screen.getByRole('heading', {name: 'Dashboard'})).toBeVisible();
 });
 
 test('opens the next route after a purchase', async () => {
   await renderPaywall({params: {next: {name: 'PrinterForm'}}});
-  await pressButton(/^Subscribe/);
+  await pressControl(/^Subscribe/);
   expect(screen.getByRole('heading', {name: 'Add printer'})).toBeVisible();
 });
 
 test('prompts for notifications after a purchase', async () => {
   const {services} = await renderPaywall();
-  await pressButton(/^Subscribe/);
+  await pressControl(/^Subscribe/);
   expect(services.notifications.requestCount).toBe(1);
 });
 
 test('shows why a purchase failed', async () => {
   const {services} = await renderPaywall();
   services.billing.outcome = 'fail';
-  await pressButton(/^Subscribe/);
+  await pressControl(/^Subscribe/);
   expect(screen.getByRole('alert')).toHaveTextContent(BILLING_FAILURE_MESSAGE);
 });
 
 test('offers no second purchase while the first is undelivered', async () => {
   const {api} = await renderPaywall();
   api.submitReceipt.mockRejectedValue(new ConnectionError());
-  await pressButton(/^Subscribe/);
+  await pressControl(/^Subscribe/);
   expect(screen.getByText('Your purchase is safe')).toBeVisible();
   expect(screen.queryByRole('button', {name: /^Subscribe/})).toBeNull();
 });
@@ -73,7 +70,7 @@ test('loads the plans again after a failure', async () => {
   services.billing.calls.fail();
   await renderPaywall({services});
   services.billing.calls.resume();
-  await pressButton('Try again');
+  await pressControl('Try again');
   expect(screen.getAllByRole('radio')).toHaveLength(2);
 });
 
@@ -96,6 +93,6 @@ test('shows the expiry of an active plan in place of an offer', async () => {
 
 test.each(['Terms', 'Privacy'])('links to the %s page', async name => {
   const {services} = await renderPaywall();
-  await pressButton(name);
+  await pressControl(name);
   expect(services.links.openedUrls).toEqual([expect.stringContaining(name.toLowerCase())]);
 });

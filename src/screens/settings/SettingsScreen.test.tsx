@@ -5,7 +5,7 @@ import {
   buildSession,
   MEMBER_USER_ID,
 } from '../../../dev/testing/builders';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressControl} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {saveLevel} from '../../features/cartridges/cartridgeThunks';
 import {ConnectionError} from '../../services/api/errors';
@@ -31,13 +31,13 @@ test('shows the pending count and the last sync', async () => {
 
 test('signs out at once when nothing is pending', async () => {
   await renderSettings();
-  await pressButton('Sign out');
+  await pressControl('Sign out');
   expect(await screen.findByRole('button', {name: 'Send code'})).toBeVisible();
 });
 
 test('warns before signing out with a pending edit', async () => {
   await renderWithPendingEdit();
-  await pressButton('Sign out');
+  await pressControl('Sign out');
   expect(await screen.findByText("1 change hasn't synced")).toBeVisible();
 });
 
@@ -57,8 +57,8 @@ test.each([
   ['xof', 'XOF'],
 ])('the currency query %j selects %s', async (query, code) => {
   const {api} = await renderSettings();
-  await pressButton('Currency, USD');
+  await pressControl('Currency, USD');
   fireEvent.changeText(screen.getByRole('searchbox'), query);
-  await pressButton(new RegExp(`${code}$`));
+  await pressControl(new RegExp(`${code}$`));
   await waitFor(() => expect(api.setCurrency).toHaveBeenCalledWith(code));
 });

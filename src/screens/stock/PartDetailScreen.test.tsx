@@ -1,4 +1,5 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {pressControl} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {buildLowFleet, buildMovement} from '../../../dev/testing/stockBuilders';
 
@@ -7,10 +8,7 @@ const records = {...buildLowFleet({}), stock_movements: [buildMovement(4), build
 
 async function pressButtons(...names) {
   for (const name of names) {
-    const button = await screen.findByRole('button', {name});
-    await act(async () => {
-      fireEvent.press(button);
-    });
+    await pressControl(name);
   }
 }
 

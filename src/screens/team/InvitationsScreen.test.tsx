@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressControl} from '../../../dev/testing/interactions';
 import {renderTestApp} from '../../../dev/testing/renderApp';
 import {startTestApp} from '../../../dev/testing/startTestApp';
 
@@ -9,19 +9,19 @@ async function openInvitation(requirement) {
     {id: 'invitation', owner_email: 'office@example.com', requirement},
   ]);
   await renderTestApp(app);
-  await pressButton('See invitation');
+  await pressControl('See invitation');
   return app;
 }
 
 test('an invitation that costs nothing is accepted in one tap', async () => {
   const {api} = await openInvitation('none');
-  await pressButton('Join team');
+  await pressControl('Join team');
   await waitFor(() => expect(api.acceptInvitation).toHaveBeenCalledWith('invitation', 'none'));
 });
 
 test("an invitation that deletes the user's workspace asks first", async () => {
   const {api} = await openInvitation('delete_workspace');
-  await pressButton('Delete mine and join');
+  await pressControl('Delete mine and join');
   expect(await screen.findByText('Delete your workspace?')).toBeVisible();
   expect(api.acceptInvitation).not.toHaveBeenCalled();
 });
@@ -29,6 +29,6 @@ test("an invitation that deletes the user's workspace asks first", async () => {
 test('a declined invitation leaves the list', async () => {
   const {api} = await openInvitation('leave_workspace');
   api.getInvitations.mockResolvedValue([]);
-  await pressButton('Decline');
+  await pressControl('Decline');
   expect(await screen.findByText('No invitations')).toBeVisible();
 });

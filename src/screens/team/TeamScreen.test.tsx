@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildMember, buildOwner, buildSession, MEMBER_USER_ID} from '../../../dev/testing/builders';
-import {pressButton} from '../../../dev/testing/pressButton';
+import {pressControl} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {ConnectionError} from '../../services/api/errors';
 
@@ -14,7 +14,7 @@ function renderTeam(session?) {
 
 async function submitInvitation(email) {
   fireEvent.changeText(screen.getByLabelText('Invite by e-mail'), email);
-  await pressButton('Send invitation');
+  await pressControl('Send invitation');
 }
 
 describe('the owner', () => {
@@ -46,17 +46,17 @@ describe('the owner', () => {
 
   test('resends an invitation', async () => {
     const {api} = await renderTeam();
-    await pressButton('Options for new@example.com');
-    await pressButton('Send invitation again');
+    await pressControl('Options for new@example.com');
+    await pressControl('Send invitation again');
     await screen.findByText('Invitation sent to new@example.com');
     expect(api.inviteMember).toHaveBeenCalledWith('new@example.com');
   });
 
   test('removes a member after confirming', async () => {
     const {api} = await renderTeam();
-    await pressButton('Options for member@example.com');
-    await pressButton('Remove from team');
-    await pressButton('Remove');
+    await pressControl('Options for member@example.com');
+    await pressControl('Remove from team');
+    await pressControl('Remove');
     await screen.findByText('member@example.com was removed');
     expect(api.removeMember).toHaveBeenCalledWith(member.id);
   });
@@ -72,8 +72,8 @@ describe('a member', () => {
 
   test('is signed out after leaving', async () => {
     const {store} = await renderTeam(session);
-    await pressButton('Leave this team');
-    await pressButton('Leave');
+    await pressControl('Leave this team');
+    await pressControl('Leave');
     await waitFor(() => expect(store.getState().session.signOutReason).toBe('left_workspace'));
   });
 });

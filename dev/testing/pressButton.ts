@@ -1,7 +1,0 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-
-/** Waits for the button named `name`, presses it and settles the promises that the press starts. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
