@@ -27,7 +27,7 @@ export function createReceipt(expiresAt: Date, transactionId = createTransaction
   return `dev:${transactionId}:${expiresAt.toISOString()}`;
 }
 
-export function createTransactionId(): string {
+function createTransactionId(): string {
   return Math.random().toString(36).slice(2);
 }
 

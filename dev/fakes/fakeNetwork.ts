@@ -1,7 +1,7 @@
 import type {Network, NetworkStatus} from '../../src/platform/types';
 import {createEmitter} from './createEmitter';
 
-export const NETWORK_STATUSES = {
+const NETWORK_STATUSES = {
   wifi: {isConnected: true, isWifi: true},
   cellular: {isConnected: true, isWifi: false},
   offline: {isConnected: false, isWifi: false},

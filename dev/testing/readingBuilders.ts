@@ -1,21 +1,9 @@
-import type {Marker, PrinterReading} from '../../src/platform/printerTypes';
+import type {Marker} from '../../src/platform/printerTypes';
 import type {Printer} from '../../src/services/api/types';
 import {buildPrinter} from './builders';
 
 export function buildMarker(overrides: Partial<Marker> = {}): Marker {
   return {name: '', supplyType: 'toner', color: null, levelPct: 50, partNumber: null, ...overrides};
-}
-
-export function buildReading(overrides: Partial<PrinterReading> = {}): PrinterReading {
-  return {
-    protocol: 'ipp',
-    brand: null,
-    model: null,
-    serialNumber: null,
-    uuid: null,
-    markers: [],
-    ...overrides,
-  };
 }
 
 /** Read a moment ago, so that starting the app does not read it again. */

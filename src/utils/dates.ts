@@ -5,7 +5,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {i18n} from '../i18n/i18n';
 
 export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** The calendar date of `time` in the device's time zone. */

@@ -1,10 +1,7 @@
-import type {ImportedCartridge, ImportedPrinter, PrinterPatch} from '../../services/api/types';
+import type {ImportedPrinter, PrinterPatch} from '../../services/api/types';
 import type {AppThunk} from '../../store';
 import {createTimestamp} from '../../sync/state/clockSlice';
-import {createId} from '../../utils/ids';
 
-export type NewCartridge = Omit<ImportedCartridge, 'id'>;
-export type NewPrinter = Omit<ImportedPrinter, 'id' | 'cartridges'>;
 export type PrinterChanges = Omit<PrinterPatch, 'updated_at'>;
 
 /** One transaction. A printer whose id exists is left unchanged, and gets its new cartridges. */
@@ -13,19 +10,6 @@ export function importPrinters(printers: ImportedPrinter[]): AppThunk {
     sync.saveEdits([
       {type: 'importPrinters', body: {printers, updated_at: createTimestamp(getState())}},
     ]);
-}
-
-/** Resolves to the new printer's id. */
-export function createPrinter(
-  printer: NewPrinter,
-  newCartridges: NewCartridge[] = [],
-): AppThunk<Promise<string>> {
-  return async dispatch => {
-    const id = createId();
-    const cartridges = newCartridges.map(cartridge => ({...cartridge, id: createId()}));
-    await dispatch(importPrinters([{...printer, id, cartridges}]));
-    return id;
-  };
 }
 
 /** `changes` holds only the fields that the user changed, so that a teammate's edits survive. */

@@ -7,7 +7,7 @@ import {buildPart, keepsSpares, type Part} from './parts';
 import {selectLedgers, selectMinimums, selectOpenLines} from './stockSelectors';
 
 /** Every part that a cartridge or a stock record names, by part key, in the order of the keys. */
-export const selectPartsByKey: (state: RootState) => Map<string, Part> = createSelector(
+const selectPartsByKey: (state: RootState) => Map<string, Part> = createSelector(
   selectCartridges,
   selectLedgers,
   selectOpenLines,

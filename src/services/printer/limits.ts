@@ -1,7 +1,7 @@
 import {ReadError} from './ReadError';
 
-export const MAX_REPLY_BYTES = 1024 * 1024;
-export const MAX_MARKER_COUNT = 256;
+const MAX_REPLY_BYTES = 1024 * 1024;
+const MAX_MARKER_COUNT = 256;
 
 export function checkReplySize(byteCount: number): void {
   if (byteCount > MAX_REPLY_BYTES) {
