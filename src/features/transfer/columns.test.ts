@@ -20,6 +20,7 @@ it.each([
   ['Remaining', 'level'],
   ['Alert below', 'threshold'],
   ['Low toner level', 'threshold'],
+  ['Reorder at (% remaining)', 'threshold'],
   ['Min %', 'threshold'],
   ['Re-order threshold (%)', 'threshold'],
   ['Toner part #', 'partNumber'],

@@ -74,6 +74,9 @@ const HEADER_NAMES: Record<Field, string[]> = {
   currency: ['currency, currency code'],
 };
 
+/** A longer cell is a title or a note. */
+const MAX_HEADER_LENGTH = 100;
+
 const SUPPLY_WORDS = 'toner|ink|cartridge|supply';
 const KEYWORD_RANK = 1;
 
@@ -90,7 +93,7 @@ const KEYWORD_RULES: [Field, RegExp][] = [
     'threshold',
     compileKeywordRule(
       'threshold|(?:reorder|alert|warn|warning|notify|low|min|minimum) .*(?:at|below|under|level|limit|percent)',
-      'threshold|reorder|alert|warn|warning|notify|low|min|minimum|at|below|under|when|level|limit|percent',
+      'threshold|reorder|alert|warn|warning|notify|low|min|minimum|at|below|under|when|level|limit|remaining|left|percent',
     ),
   ],
   [
@@ -161,6 +164,9 @@ export function getHeaderCurrency(header: string): string {
 }
 
 export function matchHeader(header: string): HeaderMatch | undefined {
+  if (header.length > MAX_HEADER_LENGTH) {
+    return undefined;
+  }
   const match = matchWords(getWords(header));
   if (match || !CURRENCY_PATTERN.test(header)) {
     return match;
