@@ -2,7 +2,7 @@
 
 pub mod outbox;
 
-use std::time::Duration;
+use std::{error::Error, time::Duration};
 
 use lettre::{
     AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
@@ -19,6 +19,10 @@ use crate::{config::Config, error::StartupError, values::Email};
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 /// SMTP replies that refuse the mailbox: unavailable, not local, name not allowed.
 const RECIPIENT_REJECTION_CODES: [u16; 3] = [550, 551, 553];
+/// The enhanced status codes (RFC 3463) of the subjects "address" and "mailbox".
+const RECIPIENT_STATUS_PREFIXES: [&str; 2] = ["5.1.", "5.2."];
+/// The codes of the subject "address" that concern the sender.
+const SENDER_STATUSES: [&str; 2] = ["5.1.7", "5.1.8"];
 
 /// A plain-text message.
 pub struct Mail {
@@ -39,10 +43,24 @@ pub enum MailError {
     Unavailable(String),
 }
 
+/// Mail services also reply 550 to an exhausted quota or an unverified sender, which a retry can outlast.
+fn has_non_recipient_status(error: &smtp::Error) -> bool {
+    let reply = error.source().map(ToString::to_string).unwrap_or_default();
+    let status = reply.split_whitespace().next().unwrap_or_default();
+    let is_recipient_status = RECIPIENT_STATUS_PREFIXES
+        .iter()
+        .any(|prefix| status.starts_with(prefix))
+        && !SENDER_STATUSES.contains(&status);
+    status.starts_with("5.") && !is_recipient_status
+}
+
 impl From<smtp::Error> for MailError {
     fn from(error: smtp::Error) -> Self {
         match error.status().map(u16::from) {
-            Some(code) if RECIPIENT_REJECTION_CODES.contains(&code) => {
+            Some(code)
+                if RECIPIENT_REJECTION_CODES.contains(&code)
+                    && !has_non_recipient_status(&error) =>
+            {
                 Self::RecipientRefused(format!("reply code {code}"))
             }
             Some(code) => Self::Unavailable(format!("reply code {code}")),

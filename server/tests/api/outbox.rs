@@ -52,6 +52,32 @@ async fn mail_is_retried_after_an_smtp_outage() {
     assert_eq!(server.smtp.get_mails(MEMBER).len(), 1);
 }
 
+/// Returns the number of delivered mails after the first attempt got `reply`.
+async fn count_deliveries_after_rejection(reply: &'static str) -> usize {
+    let server = TestServer::start().await;
+    let owner = server.sign_in(OWNER).await;
+    server.smtp.reject_next_mail(reply);
+    owner.invite_member(MEMBER).await;
+    server.wait_for_deliveries().await;
+    server.smtp.get_mails(MEMBER).len()
+}
+
+#[actix_web::test]
+async fn mail_is_retried_after_a_rejection_for_quota() {
+    assert_eq!(
+        count_deliveries_after_rejection("550 5.4.5 Quota exceeded").await,
+        1
+    );
+}
+
+#[actix_web::test]
+async fn mail_to_an_unknown_mailbox_is_discarded() {
+    assert_eq!(
+        count_deliveries_after_rejection("550 5.1.1 No such user").await,
+        0
+    );
+}
+
 #[actix_web::test]
 async fn mail_survives_a_restart() {
     let server = TestServer::start().await;

@@ -33,6 +33,7 @@ impl ReceivedMail {
 struct SinkState {
     mails: Mutex<Vec<ReceivedMail>>,
     is_down: AtomicBool,
+    rejection: Mutex<Option<&'static str>>,
 }
 
 /// An SMTP server on loopback that keeps what it receives.
@@ -60,6 +61,11 @@ impl SmtpSink {
     /// While down, the sink closes each connection at its next command.
     pub fn set_down(&self, is_down: bool) {
         self.state.is_down.store(is_down, Ordering::SeqCst);
+    }
+
+    /// Sets the reply to the next `RCPT` command.
+    pub fn reject_next_mail(&self, reply: &'static str) {
+        *self.state.rejection.lock().unwrap() = Some(reply);
     }
 
     /// Returns the mails to `recipient`, oldest first.
@@ -92,6 +98,11 @@ async fn serve_connection(stream: TcpStream, state: Arc<SinkState>) -> io::Resul
             break;
         }
         if let Some(recipient) = command.strip_prefix("RCPT TO:") {
+            let rejection = state.rejection.lock().unwrap().take();
+            if let Some(reply) = rejection {
+                writer.write_all(format!("{reply}\r\n").as_bytes()).await?;
+                continue;
+            }
             recipient
                 .trim_matches(['<', '>'])
                 .clone_into(&mut mail.recipient);
