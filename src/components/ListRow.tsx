@@ -17,6 +17,8 @@ export interface RowContentProps {
   /** Replaces the icon box. */
   leading?: ReactNode;
   isDestructive?: boolean;
+  /** Truncates `title` and `subtitle` to this many lines each. */
+  maxLineCount?: number;
 }
 
 interface ListRowProps extends RowContentProps {
@@ -76,15 +78,23 @@ export function RowContent({
   tone,
   leading,
   isDestructive,
+  maxLineCount,
 }: RowContentProps): ReactElement {
   return (
     <>
       {leading ?? (icon && <IconBox icon={icon} tone={isDestructive ? 'out' : tone} />)}
       <View style={rowStyles.texts}>
-        <Text variant="rowTitle" color={isDestructive ? 'out' : 'text'}>
+        <Text
+          variant="rowTitle"
+          color={isDestructive ? 'out' : 'text'}
+          numberOfLines={maxLineCount}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
     </>
   );

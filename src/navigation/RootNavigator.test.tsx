@@ -27,7 +27,7 @@ test('the reorder link closes other screens and opens the Reorder tab', async ()
   const app = await mountApp(await startTestApp({records}));
   await pressNotification(app, printerUrl);
   await pressNotification(app, 'tonerly://reorder');
-  expect(screen.getByRole('tab', {name: 'Reorder'})).toBeSelected();
+  expect(screen.getByRole('button', {name: 'Reorder'})).toBeSelected();
 });
 
 test('a notification that started the app opens its printer above the Dashboard', async () => {

@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
@@ -11,6 +11,8 @@ import {COMPACT_FONT_SCALE, radii, spacing} from '../theme/tokens';
 import type {TabParamList} from './routes';
 
 const MAX_SHOWN_COUNT = 99;
+/** iOS has no trait for the tab role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const tabIcons: Record<keyof TabParamList, {active: IconName; inactive: IconName}> = {
   Dashboard: {active: 'printer', inactive: 'printer-outline'},
@@ -56,7 +58,7 @@ function Tab({name, isActive, count, onPress}: TabProps): ReactElement {
   const color = isActive ? 'accent' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={count > 0 ? t('tabs.withCount', {label, count}) : label}
       aria-selected={isActive}
       accessibilityShowsLargeContentViewer

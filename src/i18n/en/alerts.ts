@@ -22,7 +22,7 @@ export const alerts = {
     denied: {
       title: 'Notifications are off for Tonerly',
       message: "To get alerts here, allow notifications in this phone's settings.",
-      action: 'Open settings',
+      action: 'Open Settings',
     },
     undetermined: {
       title: 'One more step',

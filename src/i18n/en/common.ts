@@ -9,7 +9,6 @@ export const common = {
   edit: 'Edit',
   loading: 'Loading',
   retry: 'Try again',
-  save: 'Save',
   undo: 'Undo',
   optional: 'Optional',
   terms: 'Terms',

@@ -15,8 +15,9 @@ export const plan = {
   },
   paywall: {
     subtitle: 'One plan for your whole team',
-    headline: 'Know before any printer runs out',
-    printerLimitHeadline: 'Track all your printers in one place',
+    // The no-break spaces keep a single word off the last line.
+    headline: 'Know before any printer runs\u00A0out',
+    printerLimitHeadline: 'Track all your printers in one\u00A0place',
     lapsed: 'Your printers and history are still here. Renew to get the rest back.',
     active: 'Your workspace has Pro',
     manage: 'A subscription is changed or cancelled in the store account that bought it.',

@@ -38,7 +38,7 @@ test('prompts for permission only when the user asks', async () => {
 
 test('opens the system settings from the denied banner', async () => {
   const {services} = await renderSettings({permission: 'denied'});
-  await pressControl('button', 'Open settings');
+  await pressControl('button', 'Open Settings');
   expect(services.notifications.openSettingsCount).toBe(1);
 });
 

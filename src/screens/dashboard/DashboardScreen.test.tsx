@@ -76,7 +76,7 @@ test.each(['OK', 'Low', 'Out'])('counts the cartridges that are %s', async statu
 
 test('the Reorder tab counts the low and out cartridges', async () => {
   await renderApp({records});
-  expect(screen.getByRole('tab', {name: 'Reorder, 2 to reorder'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Reorder, 2 to reorder'})).toBeOnTheScreen();
 });
 
 test.each([

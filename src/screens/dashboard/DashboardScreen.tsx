@@ -48,11 +48,13 @@ export function DashboardScreen(): ReactElement {
 
   const hasPrinters = summaries.length > 0;
   const isSearching = hasPrinters && query !== null;
-  const contentStyle = useContentStyle({hasFloatingButton: hasPrinters});
+
   const matches = useMemo(
     () => filterPrinters(summaries, filter, query ?? ''),
     [summaries, filter, query],
   );
+  const hasFloatingButton = matches.length > 0 && !isSearching;
+  const contentStyle = useContentStyle({hasFloatingButton});
   const renderRow = useCallback(
     ({item}: ListRenderItemInfo<PrinterSummary>) => <PrinterRow summary={item} now={now} />,
     [now],
@@ -140,9 +142,7 @@ export function DashboardScreen(): ReactElement {
           )
         }
       />
-      {hasPrinters && !isSearching && (
-        <FloatingButton label={t('addPrinter')} onPress={addPrinter} />
-      )}
+      {hasFloatingButton && <FloatingButton label={t('addPrinter')} onPress={addPrinter} />}
     </Screen>
   );
 }

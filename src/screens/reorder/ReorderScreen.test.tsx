@@ -92,9 +92,9 @@ describe('by printer', () => {
   test('shows a level that was saved while another tab had focus', async () => {
     const fleet = buildLowFleet({});
     const {store} = await renderReorder(fleet);
-    await pressControl('Dashboard', 'tab');
+    await pressControl('Dashboard');
     await act(() => store.dispatch(saveLevel(fleet.cartridges[0].id, 5)));
-    await pressControl(/^Reorder/, 'tab');
+    await pressControl(/^Reorder/);
     expect(screen.getByText('Black 5%')).toBeVisible();
   });
 });

@@ -11,11 +11,13 @@ import {setCurrency} from '../../features/workspace/workspaceThunks';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDispatchWithToast} from '../../hooks/useDispatchWithToast';
 import {useAppSelector} from '../../hooks/useStore';
+import {compareNames} from '../../utils/collections';
 
-/** The matching currencies, `current` first. An unlisted three-letter code matches itself. */
+/** The matches by name, `current` first. An unlisted three-letter code matches itself. */
 function findCurrencies(names: Record<string, string>, current: string, query: string): string[] {
   const text = query.trim().toUpperCase();
-  const matches = [...new Set([current, ...Object.keys(names)])].filter(code =>
+  const codes = Object.keys(names).sort((left, right) => compareNames(names[left], names[right]));
+  const matches = [...new Set([current, ...codes])].filter(code =>
     `${code} ${names[code] ?? ''}`.toUpperCase().includes(text),
   );
   return matches.length === 0 && /^[A-Z]{3}$/.test(text) ? [text] : matches;

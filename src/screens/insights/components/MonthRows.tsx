@@ -26,6 +26,7 @@ export function MonthEntryRow({replacement, cartridge, printer}: MonthEntry): Re
       leading={<ColorDot color={cartridge.color} supplyType={cartridge.supply_type} />}
       title={title}
       subtitle={subtitle}
+      maxLineCount={2}
       value={cost}
       trailing={!cost && <Badge tone="low" label={t('month.costMissing')} />}
       hasChevron={false}
@@ -54,6 +55,7 @@ export function SpendGroupRow({group, totalCents}: SpendGroupRowProps): ReactEle
           t('replacementCount', {count: replacementCount}),
           missingCostCount > 0 && t('missingCount', {count: missingCostCount}),
         ])}
+        maxLineCount={2}
         value={formatMoney(cents)}
       />
       <View style={styles.share}>

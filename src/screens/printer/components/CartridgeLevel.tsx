@@ -18,6 +18,8 @@ import {joinTexts} from '../../../utils/joinTexts';
 
 /** Scaled with the font, so that large text moves the status and level to a second line. */
 const MIN_NAME_WIDTH = 80;
+/** A longer name or part number takes the whole first line. */
+const MAX_INLINE_NAME_LENGTH = 20;
 
 interface CartridgeLevelProps {
   cartridge: Cartridge;
@@ -38,6 +40,9 @@ export function CartridgeLevel({
   const {fontScale} = useWindowDimensions();
   const status = getStatus(cartridge);
   const supply = {color: cartridge.color, supplyType: cartridge.supply_type};
+  const isNameLong =
+    Math.max(cartridge.name.length, cartridge.part_number.length) > MAX_INLINE_NAME_LENGTH;
+  const minWidth = isNameLong ? '85%' : MIN_NAME_WIDTH * fontScale;
   const daysLeft = getDaysLeft(cartridge, now);
 
   const levelText = t('common:percent', {value: cartridge.level_pct});
@@ -74,7 +79,7 @@ export function CartridgeLevel({
       style={styles.content}>
       <View style={styles.heading}>
         <ColorDot {...supply} />
-        <View style={[styles.names, {minWidth: MIN_NAME_WIDTH * fontScale}]}>
+        <View style={[styles.names, {minWidth}]}>
           <Text variant="rowTitle" style={styles.name}>
             {cartridge.name}
           </Text>
@@ -109,7 +114,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   name: {maxWidth: '100%'},
-  level: {minWidth: 52, textAlign: 'right'},
+  level: {minWidth: 52, marginLeft: 'auto', textAlign: 'right'},
   // The card's menu button lies over the right padding.
   details: {minHeight: 28, justifyContent: 'center', paddingRight: MIN_TARGET_SIZE - spacing.sm},
 });

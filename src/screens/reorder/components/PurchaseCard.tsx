@@ -16,6 +16,9 @@ import type {MoneyFormatter} from '../../../utils/money';
 import {useCopyText} from '../../stock/hooks/useCopyText';
 import {useOrderedToast} from '../../stock/hooks/useOrderedToast';
 
+/** A longer total needs smaller type to stay on one line. */
+const MAX_LARGE_TYPE_LENGTH = 11;
+
 interface PurchaseCardProps {
   purchase: Purchase;
   formatMoney: MoneyFormatter;
@@ -29,6 +32,7 @@ export function PurchaseCard({purchase, formatMoney}: PurchaseCardProps): ReactE
   const showOrderedToast = useOrderedToast();
   const {runAction, isRunning} = useAction();
   const {parts, unitCount, missingCostCount} = purchase;
+  const totalText = formatTotal(purchase, formatMoney) ?? t('purchase.noTotal');
 
   async function orderAll(): Promise<void> {
     showOrderedToast(await dispatch(markAllOrdered()), unitCount);
@@ -40,7 +44,9 @@ export function PurchaseCard({purchase, formatMoney}: PurchaseCardProps): ReactE
         <IconBox icon="cart" size={52} />
         <View style={styles.texts}>
           <Text variant="label">{t('purchase.total')}</Text>
-          <Text variant="title">{formatTotal(purchase, formatMoney) ?? t('purchase.noTotal')}</Text>
+          <Text variant={totalText.length > MAX_LARGE_TYPE_LENGTH ? 'heading' : 'title'}>
+            {totalText}
+          </Text>
           <Text variant="secondary">
             {t('toBuyCount', {count: unitCount})} · {t('purchase.partCount', {count: parts.length})}
           </Text>

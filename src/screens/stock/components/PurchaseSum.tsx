@@ -10,6 +10,8 @@ import {COMPACT_FONT_SCALE, radii, spacing} from '../../../theme/tokens';
 import type {MoneyFormatter} from '../../../utils/money';
 
 const OPERATOR_WIDTH = 16;
+/** A longer number needs smaller type to clear the operators. */
+const MAX_LARGE_TYPE_COUNT = 999;
 const TERMS = [
   {name: 'low', operator: null},
   {name: 'minimum', operator: '+'},
@@ -33,6 +35,7 @@ export function PurchaseSum({part, formatMoney}: PurchaseSumProps): ReactElement
     spares: part.spareCount,
     onOrder: part.onOrderCount,
   };
+  const isCompact = Math.max(...Object.values(counts)) > MAX_LARGE_TYPE_COUNT;
   const resultColor = toBuy > 0 ? 'accent' : 'ok';
 
   return (
@@ -50,13 +53,13 @@ export function PurchaseSum({part, formatMoney}: PurchaseSumProps): ReactElement
                 color="textSecondary"
                 allowFontScaling={false}
                 isCentered
-                style={styles.operator}>
+                style={[styles.operator, isCompact && styles.compactOperator]}>
                 {operator}
               </Text>
             )}
             <View style={styles.term}>
               <Text
-                variant="heading"
+                variant={isCompact ? 'bodyStrong' : 'heading'}
                 color={counts[name] > 0 ? 'text' : 'textSecondary'}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {counts[name]}
@@ -102,6 +105,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   term: {flex: 1, alignItems: 'center'},
   // An operator takes no width from the labels of its terms.
   operator: {width: OPERATOR_WIDTH, marginHorizontal: -OPERATOR_WIDTH / 2, marginTop: 2},
+  compactOperator: {marginTop: -1},
   label: {fontWeight: '500'},
   result: {
     flexDirection: 'row',
