@@ -1,4 +1,4 @@
-CREATE TABLE workspaces (
+CREATE TABLE IF NOT EXISTS workspaces (
   id BINARY(16) NOT NULL,
   owner_user_id BINARY(16) NOT NULL,
   plan VARCHAR(16) NOT NULL,

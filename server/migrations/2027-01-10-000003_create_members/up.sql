@@ -1,4 +1,4 @@
-CREATE TABLE members (
+CREATE TABLE IF NOT EXISTS members (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   user_id BINARY(16),

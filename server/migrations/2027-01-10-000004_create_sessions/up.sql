@@ -1,4 +1,4 @@
-CREATE TABLE sessions (
+CREATE TABLE IF NOT EXISTS sessions (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   member_id BINARY(16) NOT NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE sign_in_codes (
+CREATE TABLE IF NOT EXISTS sign_in_codes (
   email VARCHAR(254) NOT NULL,
   code_hmac BINARY(32),
   expires_at DATETIME(3) NOT NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE idempotency_keys (
+CREATE TABLE IF NOT EXISTS idempotency_keys (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   created_at DATETIME(3) NOT NULL,

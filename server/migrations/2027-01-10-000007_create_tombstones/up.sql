@@ -1,4 +1,4 @@
-CREATE TABLE tombstones (
+CREATE TABLE IF NOT EXISTS tombstones (
   workspace_id BINARY(16) NOT NULL,
   kind VARCHAR(16) NOT NULL,
   id BINARY(16) NOT NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE printers (
+CREATE TABLE IF NOT EXISTS printers (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   name VARCHAR(60) NOT NULL,

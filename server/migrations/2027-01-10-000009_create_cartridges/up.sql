@@ -1,4 +1,4 @@
-CREATE TABLE cartridges (
+CREATE TABLE IF NOT EXISTS cartridges (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   printer_id BINARY(16) NOT NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE level_events (
+CREATE TABLE IF NOT EXISTS level_events (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   cartridge_id BINARY(16) NOT NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE replacements (
+CREATE TABLE IF NOT EXISTS replacements (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   cartridge_id BINARY(16) NOT NULL,

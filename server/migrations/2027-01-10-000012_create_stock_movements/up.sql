@@ -1,4 +1,4 @@
-CREATE TABLE stock_movements (
+CREATE TABLE IF NOT EXISTS stock_movements (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   part_number VARCHAR(60) NOT NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE order_lines (
+CREATE TABLE IF NOT EXISTS order_lines (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   part_number VARCHAR(60) NOT NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE part_minimums (
+CREATE TABLE IF NOT EXISTS part_minimums (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   part_number VARCHAR(60) NOT NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE entitlements (
+CREATE TABLE IF NOT EXISTS entitlements (
   id BINARY(32) NOT NULL,
   workspace_id BINARY(16) NOT NULL,
   expires_at DATETIME(3),

@@ -1,4 +1,4 @@
-CREATE TABLE rate_limits (
+CREATE TABLE IF NOT EXISTS rate_limits (
   id BINARY(32) NOT NULL,
   window_ends_at DATETIME(3) NOT NULL,
   request_count INT NOT NULL,

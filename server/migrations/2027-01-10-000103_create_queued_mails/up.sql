@@ -1,4 +1,4 @@
-CREATE TABLE queued_mails (
+CREATE TABLE IF NOT EXISTS queued_mails (
   workspace_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   member_id BINARY(16) NOT NULL,

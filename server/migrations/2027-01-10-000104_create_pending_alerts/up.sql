@@ -1,4 +1,4 @@
-CREATE TABLE pending_alerts (
+CREATE TABLE IF NOT EXISTS pending_alerts (
   workspace_id BINARY(16) NOT NULL,
   cartridge_id BINARY(16) NOT NULL,
   created_at DATETIME(3) NOT NULL,

@@ -8,6 +8,7 @@ use secrecy::ExposeSecret;
 
 use crate::{config::DatabaseConfig, error::StartupError};
 
+/// Each is one idempotent statement: MySQL commits DDL at once, so a crash can leave it unrecorded.
 const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
 
 /// Lock names are server-wide and at most 64 characters long, hence the digest of the database name.
