@@ -23,10 +23,13 @@ const CHECKOUT_TIMEOUT: Duration = Duration::from_secs(2);
 const OPERATION_TIMEOUT: Duration = Duration::from_secs(15);
 /// A connection that was used more recently than this is handed out without a ping.
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
+/// r2d2 applies this every 30 s, so a connection is closed before the session's `wait_timeout`.
+const IDLE_TIMEOUT: Duration = Duration::from_secs(20);
 
 /// READ COMMITTED lets a write see every row committed before it got the workspace lock, and takes no gap locks.
+/// `wait_timeout` releases the workspace lock of an instance that froze or lost its network in a transaction.
 const SESSION_SETTINGS: &str = "SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED; \
-    SET SESSION sql_mode = 'TRADITIONAL', innodb_lock_wait_timeout = 15";
+    SET SESSION sql_mode = 'TRADITIONAL', innodb_lock_wait_timeout = 15, wait_timeout = 60";
 
 struct TrackedConnection {
     connection: MysqlConnection,
@@ -93,6 +96,7 @@ impl Database {
         let pool = Pool::builder()
             .max_size(config.pool_size.get())
             .min_idle(Some(0))
+            .idle_timeout(Some(IDLE_TIMEOUT))
             .connection_timeout(CHECKOUT_TIMEOUT)
             .build_unchecked(manager);
         Self { pool, loss_count }

@@ -164,6 +164,19 @@ async fn cut_connection_gives_503_and_the_server_recovers() {
 }
 
 #[actix_web::test]
+async fn database_closes_an_abandoned_connection_after_a_minute() {
+    let server = TestServer::start().await;
+    let query = diesel::select(sql::<Text>("CAST(@@wait_timeout AS CHAR)"));
+    let timeout_seconds: String = server
+        .state
+        .database
+        .run(|connection| Ok(query.get_result(connection)?))
+        .await
+        .unwrap();
+    assert_eq!(timeout_seconds, "60");
+}
+
+#[actix_web::test]
 async fn second_instance_accepts_the_session_and_has_the_data() {
     let fixture = Fixture::create().await;
     let second_server = TestServer::start_on(fixture.server.database.clone(), &[]).await;
