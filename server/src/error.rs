@@ -21,6 +21,7 @@ pub enum ErrorCode {
     Conflict,
     ReceiptUsed,
     PayloadTooLarge,
+    UnsupportedMediaType,
     ValidationFailed,
     LimitExceeded,
     CodeInvalid,
@@ -43,6 +44,7 @@ impl ErrorCode {
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
             Self::Conflict | Self::ReceiptUsed => StatusCode::CONFLICT,
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
+            Self::UnsupportedMediaType => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             Self::ValidationFailed
             | Self::LimitExceeded
             | Self::CodeInvalid

@@ -24,6 +24,8 @@ pub fn create_cartridges(
     caller: &Caller,
     records: Vec<Cartridge>,
 ) -> ApiResult<()> {
+    // An oversized import is refused before its ids are looked up.
+    check_cartridge_count(records.len())?;
     let mut printer_ids = collect_distinct_ids(records.iter().map(|record| record.printer_id));
     let stored_printer_ids: HashSet<Id> =
         find_stored_ids(write, RecordKind::Printer, &printer_ids)?
@@ -68,7 +70,11 @@ fn check_cartridge_limit(write: &mut WorkspaceWrite, new_count: usize) -> ApiRes
         .filter(cartridges::workspace_id.eq(write.workspace.id))
         .count()
         .get_result(write.connection)?;
-    if usize::try_from(stored_count).is_ok_and(|count| count + new_count <= CARTRIDGE_LIMIT) {
+    check_cartridge_count(usize::try_from(stored_count).unwrap_or(CARTRIDGE_LIMIT) + new_count)
+}
+
+fn check_cartridge_count(cartridge_count: usize) -> ApiResult<()> {
+    if cartridge_count <= CARTRIDGE_LIMIT {
         return Ok(());
     }
     Err(ApiError::new(

@@ -17,7 +17,7 @@ use crate::{
 /// The future of an asynchronous extractor.
 pub type ExtractorFuture<T> = std::pin::Pin<Box<dyn Future<Output = ApiResult<T>>>>;
 
-/// A JSON request body of at most `MAX_BYTE_COUNT` bytes, 8 MiB by default.
+/// An uncompressed JSON request body of at most `MAX_BYTE_COUNT` bytes, 8 MiB by default.
 pub struct JsonBody<T, const MAX_BYTE_COUNT: usize = { 8 * 1024 * 1024 }>(pub T);
 
 /// The body of a route that needs no session, where a large limit would let anyone fill memory.
@@ -32,8 +32,15 @@ impl<T: DeserializeOwned, const MAX_BYTE_COUNT: usize> FromRequest for JsonBody<
             .headers()
             .get(header::CONTENT_LENGTH)
             .and_then(|value| value.to_str().ok()?.parse::<usize>().ok());
+        let is_compressed = request
+            .headers()
+            .get(header::CONTENT_ENCODING)
+            .is_some_and(|value| value != "identity");
         let payload = web::Payload::from_request(request, payload).into_inner();
         Box::pin(async move {
+            if is_compressed {
+                return Err(build_encoding_error(MAX_BYTE_COUNT));
+            }
             if declared_length.is_some_and(|length| length > MAX_BYTE_COUNT) {
                 return Err(build_size_error(MAX_BYTE_COUNT));
             }
@@ -48,11 +55,23 @@ impl<T: DeserializeOwned, const MAX_BYTE_COUNT: usize> FromRequest for JsonBody<
     }
 }
 
-fn build_size_error(max_byte_count: usize) -> ApiError {
-    let limit = match max_byte_count / 1024 {
+fn format_size(byte_count: usize) -> String {
+    match byte_count / 1024 {
         kibibytes @ ..1024 => format!("{kibibytes} KiB"),
         kibibytes => format!("{} MiB", kibibytes / 1024),
-    };
+    }
+}
+
+fn build_encoding_error(max_byte_count: usize) -> ApiError {
+    let limit = format_size(max_byte_count);
+    ApiError::new(
+        ErrorCode::UnsupportedMediaType,
+        format!("The request must be uncompressed. The limit is {limit}."),
+    )
+}
+
+fn build_size_error(max_byte_count: usize) -> ApiError {
+    let limit = format_size(max_byte_count);
     ApiError::new(
         ErrorCode::PayloadTooLarge,
         format!("That's too much to send at once. The limit is {limit}."),

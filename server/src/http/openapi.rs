@@ -76,7 +76,7 @@ fn complete_operation(path: &str, operation: &mut Map<String, Value>) {
         error_statuses.push(422);
     }
     if let Some(request_body) = operation.get_mut("requestBody") {
-        error_statuses.extend([413, 422]);
+        error_statuses.extend([413, 415, 422]);
         if let Some(Value::Object(schema)) =
             request_body.pointer_mut("/content/application~1json/schema")
             && schema.contains_key("items")

@@ -9,7 +9,7 @@ use actix_web::{
     web::{Data, Payload},
 };
 use actix_web_actors::ws::{
-    CloseCode, Message, ProtocolError, WebsocketContext, WsResponseBuilder,
+    CloseCode, CloseReason, Message, ProtocolError, WebsocketContext, WsResponseBuilder,
 };
 use serde_json::json;
 use tokio::sync::watch;
@@ -68,8 +68,8 @@ async fn subscribe_token(state: Data<AppState>, token: String) -> ApiResult<watc
     Ok(revisions)
 }
 
-fn close_socket(context: &mut Context, code: CloseCode) {
-    context.close(Some(code.into()));
+fn close_socket(context: &mut Context, reason: impl Into<CloseReason>) {
+    context.close(Some(reason.into()));
     context.stop();
 }
 
@@ -143,6 +143,10 @@ impl StreamHandler<Result<Message, ProtocolError>> for RevisionSocket {
             Ok(Message::Ping(payload)) => context.pong(&payload),
             Ok(Message::Pong(_)) => self.unanswered_ping_count = 0,
             Ok(Message::Close(_)) => close_socket(context, CloseCode::Normal),
+            Err(ProtocolError::Overflow) => {
+                let description = format!("message exceeds {MAX_FRAME_BYTE_COUNT} bytes");
+                close_socket(context, (CloseCode::Size, description));
+            }
             Ok(_) | Err(_) => close_socket(context, CloseCode::Protocol),
         }
     }
