@@ -3,6 +3,7 @@ import {seedPrinter} from '../dev/api/seeding';
 import {DEMO_ADDRESSES} from '../dev/printers/demoPrinters';
 import {getButton, getRow, getTextbox} from './support/coreActions';
 import {expect, test} from './support/fixtures';
+import {PHONE_VIEWPORTS} from './support/phone';
 
 async function getCartridges(account: Account) {
   const {cartridges} = await getSnapshot(account);
@@ -37,6 +38,19 @@ test('Find printers sets a printer up without typing', async ({backend, openPhon
     {color: 'magenta', part_number: 'TK-5240M', level_pct: 48, marker_index: 2},
     {color: 'yellow', part_number: 'TK-5240Y', level_pct: 73, marker_index: 3},
   ]);
+});
+
+test('the result of a connection test scrolls into view on a small phone', async ({
+  backend,
+  openPhone,
+}) => {
+  const {page} = await openPhone({account: await backend.createAccount()});
+  await page.setViewportSize(PHONE_VIEWPORTS.small);
+  await getButton(page, 'Add your first printer').click();
+  await getButton(page, 'Find printers').click();
+  await getRow(page, 'ECOSYS M5526cdw').click();
+
+  await expect(page.getByText(/4 cartridges found/)).toBeInViewport({ratio: 1});
 });
 
 test('a part number that the printer does not report is asked for in place', async ({

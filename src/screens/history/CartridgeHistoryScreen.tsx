@@ -84,7 +84,6 @@ function CartridgeHistory({cartridge}: {cartridge: Cartridge}): ReactElement {
           <HistoryRow
             entry={item}
             cartridge={cartridge}
-
             isFirstOfMonth={!isSameMonth(item, entries[index - 1])}
             isLastOfMonth={!isSameMonth(item, entries[index + 1])}
           />

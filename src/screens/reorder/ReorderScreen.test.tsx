@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildMember, buildOwner, MEMBER_USER_ID} from '../../../dev/testing/builders';
+import {pressControl} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {
   buildLowFleet,
@@ -13,13 +14,6 @@ import {saveLevel} from '../../features/cartridges/cartridgeThunks';
 
 function renderReorder(records) {
   return renderApp({records, route: {name: 'Tabs', params: {screen: 'Reorder'}}});
-}
-
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, {name});
-  await act(async () => {
-    fireEvent.press(control);
-  });
 }
 
 async function renderByPart(records) {

@@ -58,6 +58,7 @@ it('imports only what the free plan allows on request', async () => {
 
   await pressControl('Import only 1 printer and 1 cartridge');
 
+  await screen.findByText('Import complete');
   expect(getPrinterNames(app)).toEqual(['Classroom 1']);
 });
 

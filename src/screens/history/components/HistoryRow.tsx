@@ -2,8 +2,8 @@ import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Divider} from '../../../components/Divider';
+import {StyleSheet, View} from 'react-native';
+import {CardSegment} from '../../../components/CardSegment';
 import {LevelBar} from '../../../components/LevelBar';
 import {ListRow} from '../../../components/ListRow';
 import {SectionLabel} from '../../../components/SectionLabel';
@@ -15,8 +15,7 @@ import {useMoneyFormatter} from '../../../hooks/useMoneyFormatter';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Cartridge, LevelEvent, Replacement} from '../../../services/api/types';
 import {getStatus} from '../../../sync/cartridgeRules';
-import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {radii, spacing} from '../../../theme/tokens';
+import {spacing} from '../../../theme/tokens';
 import {formatTime} from '../../../utils/dates';
 import {joinTexts} from '../../../utils/joinTexts';
 import {toCents} from '../../../utils/money';
@@ -35,19 +34,17 @@ export function HistoryRow({
   isFirstOfMonth,
   isLastOfMonth,
 }: HistoryRowProps): ReactElement {
-  const styles = useStyles();
   const dateText = format(parseISO(entry.date), 'MMM d');
   return (
     <View style={styles.container}>
       {isFirstOfMonth && <SectionLabel label={format(parseISO(entry.date), 'MMMM yyyy')} />}
-      <View style={[styles.row, isFirstOfMonth && styles.first, isLastOfMonth && styles.last]}>
-        {!isFirstOfMonth && <Divider />}
+      <CardSegment isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
         {entry.kind === 'level' ? (
           <LevelEventRow event={entry.event} cartridge={cartridge} dateText={dateText} />
         ) : (
           <ReplacementRow replacement={entry.replacement} dateText={dateText} />
         )}
-      </View>
+      </CardSegment>
     </View>
   );
 }
@@ -61,7 +58,6 @@ interface LevelEventRowProps {
 function LevelEventRow({event, cartridge, dateText}: LevelEventRowProps): ReactElement {
   const {t} = useTranslation(['cartridge', 'common']);
   const userName = useAppSelector(state => selectUserName(state, event.user_id));
-  const styles = useStyles();
   const status = getStatus({...cartridge, level_pct: event.level_pct});
   return (
     <View accessible>
@@ -114,21 +110,4 @@ function ReplacementRow({replacement, dateText}: ReplacementRowProps): ReactElem
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
-  level: {minWidth: 44, gap: 2},
-  container: {gap: spacing.sm},
-  row: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
-  last: {
-    marginBottom: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+const styles = StyleSheet.create({container: {gap: spacing.sm}, level: {minWidth: 44, gap: 2}});
