@@ -226,10 +226,15 @@ describe('printers', () => {
     expect(errors).toEqual([matchMessage(3, 'no cartridge')]);
   });
 
-  it('keeps two identical cartridges and notes it', () => {
-    const {printers, notices} = parseCsvLines(SHORT_HEADER, 'A,Black,X1', 'A,Black,X1');
+  it('keeps two identical cartridges', () => {
+    const {printers} = parseCsvLines(SHORT_HEADER, 'A,Black,X1', 'A,Black,X1');
 
     expect(listPrinters(printers)).toEqual(['A: X1, X1']);
+  });
+
+  it('notes two identical cartridges', () => {
+    const {notices} = parseCsvLines(SHORT_HEADER, 'A,Black,X1', 'A,Black,X1');
+
     expect(notices).toContainEqual(matchMessage(3, 'repeats row 2'));
   });
 });

@@ -168,10 +168,15 @@ describe('UDP', () => {
     expect(udpModule.close).toHaveBeenCalledTimes(1);
   });
 
-  test('reports a failed bind and releases the socket', () => {
+  test('reports a failed bind', () => {
     open().finishBind('No descriptor available');
 
     expect(handlers.onClose).toHaveBeenCalledWith('unreachable');
+  });
+
+  test('releases the socket after a failed bind', () => {
+    open().finishBind('No descriptor available');
+
     expect(udpModule.close).toHaveBeenCalledTimes(1);
   });
 });

@@ -134,7 +134,7 @@ describe('with fake timers', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  test('a read times out after 5 s and leaves no timer', async () => {
+  test('a read times out after 5 s', async () => {
     const onResult = jest.fn();
     setUpSilentReader().reader.readPrinter({address: '192.0.2.1'}).then(onResult);
 
@@ -143,6 +143,13 @@ describe('with fake timers', () => {
     await jest.advanceTimersByTimeAsync(1);
 
     expect(onResult).toHaveBeenCalledWith({isSuccess: false, failure: 'timeout'});
+  });
+
+  test('a read that times out leaves no timer', async () => {
+    setUpSilentReader().reader.readPrinter({address: '192.0.2.1'});
+
+    await jest.advanceTimersByTimeAsync(5000);
+
     expect(jest.getTimerCount()).toBe(0);
   });
 
