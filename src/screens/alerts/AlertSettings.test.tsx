@@ -1,6 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {buildWorkspace} from '../../../dev/testing/builders';
+import {pressControl} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {ConnectionError} from '../../services/api/errors';
 
@@ -13,32 +14,28 @@ function renderSettings({permission = 'granted', plan = 'pro'} = {}) {
   return renderApp({services, records, route: {name: 'Tabs', params: {screen: 'Settings'}}});
 }
 
-function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, {name})));
-}
-
 test('leads from the locked row to the Paywall', async () => {
   await renderSettings({plan: 'free'});
-  await pressControl('button', 'Low-stock alerts, needs Tonerly Pro');
+  await pressControl('Low-stock alerts, needs Tonerly Pro');
   expect(screen.getByRole('button', {name: /^Subscribe/})).toBeVisible();
 });
 
 test("turns this phone's alerts off", async () => {
   const {store} = await renderSettings();
-  await pressControl('switch', 'Low-stock alerts');
+  await pressControl('Low-stock alerts', 'switch');
   expect(store.getState().preferences.areAlertsEnabled).toBe(false);
 });
 
 test('prompts for permission only when the user asks', async () => {
   const {services} = await renderSettings({permission: 'undetermined'});
   expect(services.notifications.requestCount).toBe(0);
-  await pressControl('button', 'Allow notifications');
+  await pressControl('Allow notifications');
   expect(services.notifications.permission).toBe('granted');
 });
 
 test('opens the system settings from the denied banner', async () => {
   const {services} = await renderSettings({permission: 'denied'});
-  await pressControl('button', 'Open Settings');
+  await pressControl('Open Settings');
   expect(services.notifications.openSettingsCount).toBe(1);
 });
 
@@ -52,14 +49,14 @@ test('removes the denied banner on return from the system settings', async () =>
 
 test('saves the e-mail alerts switch', async () => {
   const {api} = await renderSettings();
-  await pressControl('switch', 'E-mail alerts');
+  await pressControl('E-mail alerts', 'switch');
   expect(api.setEmailAlerts).toHaveBeenCalledWith(false);
 });
 
 test('reverts the e-mail alerts switch without a connection', async () => {
   const {api} = await renderSettings();
   api.setEmailAlerts.mockRejectedValue(new ConnectionError());
-  await pressControl('switch', 'E-mail alerts');
+  await pressControl('E-mail alerts', 'switch');
   expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', {name: 'E-mail alerts'})).toBeChecked();
 });
