@@ -13,7 +13,6 @@ interface CheckboxProps {
   caption?: string;
   /** Visible content beside the box, inside its touch target. */
   children?: ReactNode;
-  isDisabled?: boolean;
 }
 
 export function Checkbox({
@@ -22,7 +21,6 @@ export function Checkbox({
   onChange,
   caption,
   children,
-  isDisabled,
 }: CheckboxProps): ReactElement {
   const color = isChecked ? 'accent' : 'textSecondary';
   return (
@@ -30,7 +28,7 @@ export function Checkbox({
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      isDisabled={isDisabled}
+
       onPress={() => onChange(!isChecked)}
       style={styles.row}>
       <View style={styles.box}>

@@ -3,22 +3,21 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsTabScreen} from '../hooks/useIsTabScreen';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {radii, spacing} from '../theme/tokens';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 interface FloatingButtonProps {
   label: string;
   onPress(): void;
-  icon?: IconName;
 }
 
-export function FloatingButton({label, onPress, icon = 'plus'}: FloatingButtonProps): ReactElement {
+export function FloatingButton({label, onPress}: FloatingButtonProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottom = spacing.lg + (useIsTabScreen() ? 0 : insets.bottom);
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, {bottom}]}>
-      <Icon name={icon} size={28} color="onPrimary" />
+      <Icon name="plus" size={28} color="onPrimary" />
     </Touchable>
   );
 }

@@ -109,5 +109,5 @@ export const rowStyles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: {flex: 1},
-  value: {maxWidth: '45%', textAlign: 'right'},
+  value: {maxWidth: '55%', textAlign: 'right'},
 });

@@ -10,16 +10,16 @@ interface QuantityStepperProps {
   label: string;
   value: number;
   onChange(value: number): void;
-  minimum?: number;
-  maximum?: number;
+  minimum: number;
+  maximum: number;
 }
 
 export function QuantityStepper({
   label,
   value,
   onChange,
-  minimum = 0,
-  maximum = 9999,
+  minimum,
+  maximum,
 }: QuantityStepperProps): ReactElement {
   const {t} = useTranslation();
   useAnnouncement(String(value));

@@ -2,11 +2,11 @@ import {useEffect} from 'react';
 import {useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** Replaces the action of Android's back button with `onBack` while the caller is mounted. */
-export function useAndroidBack(onBack: () => void): void {
+/** Replaces the action of Android's back button with `onBack` while `isEnabled` is true. */
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -14,5 +14,5 @@ export function useAndroidBack(onBack: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

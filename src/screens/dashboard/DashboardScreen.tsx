@@ -1,4 +1,4 @@
-import {useScrollToTop} from '@react-navigation/native';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
@@ -15,6 +15,7 @@ import {
   type PrinterSummary,
   type StatusFilter,
 } from '../../features/printers/printerSelectors';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useContentStyle} from '../../hooks/useContentStyle';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
@@ -48,6 +49,8 @@ export function DashboardScreen(): ReactElement {
 
   const hasPrinters = summaries.length > 0;
   const isSearching = hasPrinters && query !== null;
+  const isFocused = useIsFocused();
+  useAndroidBack(() => setQuery(null), isSearching && isFocused);
 
   const matches = useMemo(
     () => filterPrinters(summaries, filter, query ?? ''),

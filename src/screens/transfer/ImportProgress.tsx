@@ -106,7 +106,7 @@ export function ImportProgress({
             {...STEP_STYLES[step]}
             title={t(`progress.${step}`)}
             subtitle={step === 'waiting' ? t('progress.waitingHint') : undefined}
-            isLoading={step === status}
+            isLoading={step === 'saving' || step === 'syncing'}
           />
         ))}
       </ListGroup>

@@ -3,6 +3,7 @@ import {createFleetCsv} from '../../../dev/csv/createFleetCsv';
 import {buildWorkspace} from '../../../dev/testing/builders';
 import {pressControl} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {Spinner} from '../../components/Spinner';
 import {ApiError, ConnectionError} from '../../services/api/errors';
 
 async function openFile(content, workspace = buildWorkspace({plan: 'pro'})) {
@@ -24,6 +25,15 @@ it('imports after confirmation', async () => {
 
   expect(await screen.findByText('Import complete')).toBeOnTheScreen();
   expect(getPrinterNames(app)).toEqual(['Classroom 1', 'Classroom 2']);
+});
+
+it('shows no spinner once the import is complete', async () => {
+  await openFile(createFleetCsv(1, 1));
+
+  await pressControl('Import 1 printer and 1 cartridge');
+
+  await screen.findByText('Import complete');
+  expect(screen.UNSAFE_queryByType(Spinner)).toBeNull();
 });
 
 it('explains a file that cannot be decoded', async () => {

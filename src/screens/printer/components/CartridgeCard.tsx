@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useActionMenu} from '../../../components/ActionMenu';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
 import {updateCartridge} from '../../../features/cartridges/cartridgeThunks';
@@ -77,18 +77,12 @@ export function CartridgeCard({
         />
       )}
       {getStatus(cartridge) !== 'ok' && (
-        <View style={styles.buttons}>
-          {[actions.updateLevel, actions.replace].map(action => (
-            <Button
-              key={action.label}
-              variant="tinted"
-              size="compact"
-              accessibilityLabel={describeAction(action.label)}
-              style={styles.button}
-              {...action}
-            />
-          ))}
-        </View>
+        <ButtonRow
+          buttons={[actions.updateLevel, actions.replace].map(action => ({
+            ...action,
+            accessibilityLabel: describeAction(action.label),
+          }))}
+        />
       )}
     </Card>
   );
@@ -96,6 +90,4 @@ export function CartridgeCard({
 
 const styles = StyleSheet.create({
   menuButton: {position: 'absolute', right: -spacing.sm, bottom: -spacing.sm},
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm},
 });

@@ -47,7 +47,7 @@ function SyncRow(): ReactElement {
   const pendingText = pendingCount > 0 ? t('pending', {count: pendingCount}) : t('nothingPending');
   const lastSyncText = lastSyncedAt ? t('last', {age: formatAge(lastSyncedAt, now)}) : t('never');
 
-  async function handlePress(): Promise<void> {
+  async function syncAndReport(): Promise<void> {
     setIsSyncing(true);
     const isSynced = await dispatch(syncNow());
     setIsSyncing(false);
@@ -62,7 +62,7 @@ function SyncRow(): ReactElement {
       subtitle={`${pendingText}\n${lastSyncText}`}
       hasChevron={false}
       isLoading={isSyncing}
-      onPress={handlePress}
+      onPress={syncAndReport}
     />
   );
 }
