@@ -17,8 +17,8 @@ use secrecy::ExposeSecret;
 use crate::{config::Config, error::StartupError, values::Email};
 
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
-/// SMTP replies that refuse the mailbox: unavailable, not local, name not allowed.
-const RECIPIENT_REJECTION_CODES: [u16; 3] = [550, 551, 553];
+/// SMTP replies that refuse the mailbox: bad syntax, unavailable, not local, name not allowed.
+const RECIPIENT_REJECTION_CODES: [u16; 4] = [501, 550, 551, 553];
 /// The enhanced status codes (RFC 3463) of the subjects "address" and "mailbox".
 const RECIPIENT_STATUS_PREFIXES: [&str; 2] = ["5.1.", "5.2."];
 /// The codes of the subject "address" that concern the sender.

@@ -79,6 +79,14 @@ async fn mail_to_an_unknown_mailbox_is_discarded() {
 }
 
 #[actix_web::test]
+async fn mail_to_a_malformed_address_is_discarded() {
+    assert_eq!(
+        count_deliveries_after_rejection("501 5.1.3 Bad recipient address syntax").await,
+        0
+    );
+}
+
+#[actix_web::test]
 async fn mail_survives_a_restart() {
     let server = TestServer::start().await;
     invite_during_outage(&server).await;
