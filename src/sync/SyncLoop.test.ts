@@ -1,5 +1,10 @@
 import {waitFor} from '@testing-library/react-native';
-import {buildCartridge, buildPrinter, buildSnapshot} from '../../dev/testing/builders';
+import {
+  buildCartridge,
+  buildPrinter,
+  buildSession,
+  buildSnapshot,
+} from '../../dev/testing/builders';
 import {startTestApp} from '../../dev/testing/startTestApp';
 import {saveLevel, updateCartridge} from '../features/cartridges/cartridgeThunks';
 import {ApiError, ConnectionError} from '../services/api/errors';
@@ -174,4 +179,13 @@ test('stamps an edit later than the value that it replaces', async () => {
   const app = await startTestApp({records: {printers: [printer], cartridges: [cartridge]}});
   await app.store.dispatch(saveLevel(black.id, 10));
   expect(getLevel(app, black)).toBe(10);
+});
+
+test('does not count as offline while the first snapshot downloads', async () => {
+  const {api, runtime, store} = await startTestApp({session: null});
+  jest.useFakeTimers();
+  api.pullChanges.mockReturnValue(new Promise(() => undefined));
+  await runtime.sync.beginSession(buildSession());
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(store.getState().syncStatus.isOffline).toBe(false);
 });

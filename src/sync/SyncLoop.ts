@@ -160,14 +160,19 @@ export class SyncLoop {
   /** Rejects once the loop is aborted, so that no late response reaches another session's state. */
   private async sendRequest<Body>(send: (signal: AbortSignal) => Promise<Body>): Promise<Body> {
     const {signal} = this.abortController;
-    const slowTimer = setTimeout(
-      () => this.options.store.dispatch(offlineChanged(true)),
-      SLOW_REQUEST_MS,
-    );
+    const slowTimer = setTimeout(() => this.reportSlowRequest(), SLOW_REQUEST_MS);
     const body = await send(signal).finally(() => clearTimeout(slowTimer));
     if (signal.aborted) {
       throw new Error('Sync request was aborted');
     }
     return body;
+  }
+
+  /** The first snapshot is exempt: it can be large, and its screens would show a load failure. */
+  private reportSlowRequest(): void {
+    const {store} = this.options;
+    if (store.getState().records.revision !== null) {
+      store.dispatch(offlineChanged(true));
+    }
   }
 }
