@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import Svg, {Rect} from 'react-native-svg';
 
 /** Fills its parent with equal horizontal stripes, one per entry of `fills`. */
 export function Stripes({fills}: {fills: string[]}): ReactElement {
   return (
-    <>
-      {fills.map(fill => (
-        <View key={fill} style={[styles.stripe, {backgroundColor: fill}]} />
+    <Svg width="100%" height="100%" viewBox={`0 0 1 ${fills.length}`} preserveAspectRatio="none">
+      {fills.map((fill, index) => (
+        <Rect key={fill} y={index} width={1} height={1} fill={fill} />
       ))}
-    </>
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({stripe: {flex: 1}});
