@@ -51,24 +51,24 @@ function repeatItem(item, count) {
 
 const BODY_REFUSAL = {status: 413, message: expect.stringContaining('8 MiB')};
 
-test('a body whose Content-Length exceeds the memory cap', async ({backend}) => {
+test('refuses a body whose Content-Length exceeds the memory cap', async ({backend}) => {
   const headers = {'Content-Length': 2 * MEMORY_CAP_MIB * MEBIBYTE};
   const response = await postStream(backend, createSpaceStream(2 * MEMORY_CAP_MIB), headers);
   expect(response).toEqual(BODY_REFUSAL);
 });
 
-test('a chunked body that exceeds the memory cap', async ({backend}) => {
+test('refuses a chunked body that exceeds the memory cap', async ({backend}) => {
   const response = await postStream(backend, createSpaceStream(2 * MEMORY_CAP_MIB));
   expect(response).toEqual(BODY_REFUSAL);
 });
 
-test('a compressed body that expands past the memory cap', async ({backend}) => {
+test('refuses a compressed body that expands past the memory cap', async ({backend}) => {
   const body = await buffer(createSpaceStream(MEMORY_CAP_MIB + 1).pipe(createGzip({level: 1})));
   const response = await postStream(backend, Readable.from([body]), {'Content-Encoding': 'gzip'});
   expect(response).toEqual({...BODY_REFUSAL, status: 415});
 });
 
-test('an array past 2,000 items that fills the body', async ({backend}) => {
+test('refuses an array past 2,000 items that fills the body', async ({backend}) => {
   const id = '00000000-0000-4000-8000-000000000000';
   const event = {id, cartridge_id: id, level_pct: 50, source: 'manual', at: new Date()};
   const body = JSON.stringify(repeatItem(event, 50_000));
@@ -78,27 +78,27 @@ test('an array past 2,000 items that fills the body', async ({backend}) => {
   });
 });
 
-test('a nested array past 2,000 items', async ({backend}) => {
+test('refuses a nested array past 2,000 items', async ({backend}) => {
   const owner = await backend.createAccount();
   await expect(seedPrinter(owner, {cartridges: repeatItem({}, 2001)})).rejects.toThrow(
     /422.*at most 2,000 items/,
   );
 });
 
-test('a printer past 2,000', async ({backend}) => {
+test('refuses a printer past 2,000', async ({backend}) => {
   const owner = await backend.createAccount({isPro: true});
   await seedPrinters(owner, repeatItem({cartridges: []}, 2000));
   await expect(seedPrinter(owner)).rejects.toThrow(/422.*at most 2,000 printers/);
 });
 
-test('an import past 20,000 cartridges that fills the body', async ({backend}) => {
+test('refuses an import past 20,000 cartridges that fills the body', async ({backend}) => {
   const owner = await backend.createAccount({isPro: true});
   const printers = repeatItem({cartridges: repeatItem({}, 2000)}, 48);
   await expect(seedPrinters(owner, printers)).rejects.toThrow(/422.*at most 20,000 cartridges/);
   expect((await getSnapshot(owner)).printers).toEqual([]);
 });
 
-test('a member past 500', async ({backend}) => {
+test('refuses a member past 500', async ({backend}) => {
   const owner = await backend.createAccount({isPro: true});
   // 499 invitations through the API would also send 499 e-mails.
   const emails = Array.from({length: 499}, (_, index) => `member-${index}@example.com`);
@@ -119,7 +119,7 @@ const TEXT_LIMITS = [
 ];
 
 for (const [label, maxLength, buildSeed] of TEXT_LIMITS) {
-  test(`${label} past ${maxLength} characters`, async ({backend}) => {
+  test(`refuses ${label} past ${maxLength} characters`, async ({backend}) => {
     const owner = await backend.createAccount();
     for (const length of [maxLength + 1, 7 * MEBIBYTE]) {
       await expect(seedPrinter(owner, buildSeed('a'.repeat(length)))).rejects.toThrow(
@@ -129,7 +129,7 @@ for (const [label, maxLength, buildSeed] of TEXT_LIMITS) {
   });
 }
 
-test('a note past 500 characters', async ({backend}) => {
+test('refuses a note past 500 characters', async ({backend}) => {
   const owner = await backend.createAccount();
   const {cartridges} = await seedPrinter(owner);
   await expect(seedReplacement(owner, cartridges[0].id, {note: 'a'.repeat(501)})).rejects.toThrow(
@@ -137,7 +137,7 @@ test('a note past 500 characters', async ({backend}) => {
   );
 });
 
-test('a cost of 1,000,000,000 or more', async ({backend}) => {
+test('refuses a cost of 1,000,000,000 or more', async ({backend}) => {
   const owner = await backend.createAccount();
   for (const unit_cost of ['1000000000', '1e1000000000', '9'.repeat(7 * MEBIBYTE)]) {
     await expect(seedPrinter(owner, {cartridges: [{unit_cost}]})).rejects.toThrow(
@@ -146,7 +146,7 @@ test('a cost of 1,000,000,000 or more', async ({backend}) => {
   }
 });
 
-test('a WebSocket message past 2 KiB', async ({backend}) => {
+test('refuses a WebSocket message past 2 KiB', async ({backend}) => {
   const socket = new WebSocket(`${backend.serverUrl}/ws`);
   await once(socket, 'open');
   socket.send('a'.repeat(2049));
@@ -154,7 +154,7 @@ test('a WebSocket message past 2 KiB', async ({backend}) => {
   expect([code, String(reason)]).toEqual([1009, expect.stringContaining('2048 bytes')]);
 });
 
-test('a WebSocket message that exceeds the memory cap', async ({backend}) => {
+test('refuses a WebSocket message that exceeds the memory cap', async ({backend}) => {
   const socket = new WebSocket(`${backend.serverUrl}/ws`, {generateMask: mask => mask.fill(0)});
   await once(socket, 'open');
   socket.send(Buffer.alloc((MEMORY_CAP_MIB + 1) * MEBIBYTE));
