@@ -9,7 +9,7 @@ export function findDrops(previous: RecordMap<Cartridge>, next: RecordMap<Cartri
   }
   return Object.values(next).filter(
     cartridge =>
-      getStatus(cartridge) !== 'ok' &&
-      cartridge.alert_count > (previous[cartridge.id]?.alert_count ?? 0),
+      cartridge.alert_count > (previous[cartridge.id]?.alert_count ?? 0) &&
+      getStatus(cartridge) !== 'ok',
   );
 }
