@@ -14,6 +14,7 @@ use crate::{
     members::{membership::Membership, models::Role, queries::set_email_alerts},
     state::AppState,
     users::delete_users,
+    workspace::queries::DELETION_TIMEOUT,
     write::{WriteResponse, WriteResult, Writer},
 };
 
@@ -57,7 +58,7 @@ pub async fn delete_own_account(
 ) -> ApiResult<HttpResponse> {
     state
         .database
-        .run(move |connection| {
+        .run_with_timeout(DELETION_TIMEOUT, move |connection| {
             run_transaction(connection, |connection| {
                 let membership = Membership::lock_for_caller(connection, &caller)?;
                 for invited in load_invited_members(connection, &membership.member.email)? {

@@ -109,17 +109,24 @@ impl Database {
         &self,
         operation: impl FnOnce(&mut MysqlConnection) -> ApiResult<T> + Send + 'static,
     ) -> ApiResult<T> {
+        self.run_with_timeout(OPERATION_TIMEOUT, operation).await
+    }
+
+    /// Like `run`, for an `operation` that can take longer than `OPERATION_TIMEOUT`.
+    pub async fn run_with_timeout<T: Send + 'static>(
+        &self,
+        timeout: Duration,
+        operation: impl FnOnce(&mut MysqlConnection) -> ApiResult<T> + Send + 'static,
+    ) -> ApiResult<T> {
         let database = self.clone();
         let span = tracing::Span::current();
         let queued_at = Instant::now();
         let task = tokio::task::spawn_blocking(move || {
             span.in_scope(|| database.run_blocking(queued_at, operation))
         });
-        tokio::time::timeout(OPERATION_TIMEOUT, task)
+        tokio::time::timeout(timeout, task)
             .await
-            .map_err(|_| {
-                ApiError::Unavailable(format!("database operation exceeded {OPERATION_TIMEOUT:?}"))
-            })?
+            .map_err(|_| ApiError::Unavailable(format!("database operation exceeded {timeout:?}")))?
             .map_err(|error| ApiError::Internal(format!("database task failed: {error}")))?
     }
 

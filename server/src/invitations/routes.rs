@@ -25,6 +25,7 @@ use crate::{
     state::AppState,
     users::lock_or_create_user,
     values::{Email, Id},
+    workspace::queries::DELETION_TIMEOUT,
 };
 
 #[derive(Serialize, ToSchema)]
@@ -88,7 +89,7 @@ pub async fn accept_invitation(
 ) -> ApiResult<Json<Session>> {
     let JsonBody(AcceptRequest { requirement }) = body;
     let database = state.database.clone();
-    let session = database.run(move |connection| {
+    let session = database.run_with_timeout(DELETION_TIMEOUT, move |connection| {
         let (session, revision) = run_transaction(connection, |connection| {
             move_caller(connection, &state.token_keys, &caller, id.0, requirement)
         })?;

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use diesel::{dsl::exists, prelude::*};
 
 use super::models::Workspace;
@@ -7,6 +9,9 @@ use crate::{
     users::delete_users,
     values::{Id, Instant},
 };
+
+/// The timeout of an operation that calls `delete_workspace_rows`, whose duration grows with the level history.
+pub const DELETION_TIMEOUT: Duration = Duration::from_mins(5);
 
 /// True when deleting `workspace` loses nothing: no records, no other member or invitation, no Pro plan.
 pub fn is_workspace_empty(

@@ -13,6 +13,8 @@ import type {
 
 /** Long enough for a large snapshot or import on a slow mobile connection. */
 const SYNC_TIMEOUT_MS = 60_000;
+/** The server deletes a workspace's whole level history before it answers. */
+const DELETION_TIMEOUT_MS = 300_000;
 
 export interface WriteRequest {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -81,7 +83,12 @@ export function createApi(options: HttpClientOptions): Api {
     removeMember: memberId => sendForRevision({method: 'DELETE', url: `/members/${memberId}`}),
     getInvitations: () => send({method: 'GET', url: '/invitations'}),
     acceptInvitation: (invitationId, requirement) =>
-      send({method: 'POST', url: `/invitations/${invitationId}/accept`, data: {requirement}}),
+      send({
+        method: 'POST',
+        url: `/invitations/${invitationId}/accept`,
+        data: {requirement},
+        ...(requirement === 'delete_workspace' && {timeout: DELETION_TIMEOUT_MS}),
+      }),
     declineInvitation: invitationId =>
       send({method: 'POST', url: `/invitations/${invitationId}/decline`}),
     setCurrency: currency =>
@@ -89,7 +96,12 @@ export function createApi(options: HttpClientOptions): Api {
     submitReceipt: receipt =>
       sendForRevision({method: 'PUT', url: '/workspace/entitlement', data: {receipt}}),
     deleteWorkspace: () =>
-      send({method: 'POST', url: '/workspace/delete', data: {confirmation: 'DELETE'}}),
+      send({
+        method: 'POST',
+        url: '/workspace/delete',
+        data: {confirmation: 'DELETE'},
+        timeout: DELETION_TIMEOUT_MS,
+      }),
     setEmailAlerts: isEnabled =>
       sendForRevision({method: 'PATCH', url: '/account', data: {email_alerts: isEnabled}}),
     deleteAccount: () => send({method: 'DELETE', url: '/account'}),
