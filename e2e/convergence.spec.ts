@@ -14,7 +14,7 @@ import {
 import {logReplacement} from '../src/features/replacements/replacementThunks';
 import {DAY_MS, MINUTE_MS} from '../src/utils/dates';
 import {startFaultProxy} from './support/faultProxy';
-import {expect, test} from './support/fixtures';
+import {expect, test as baseTest} from './support/fixtures';
 
 const SEEDS = [1, 2, 3, 4, 5];
 const STEP_COUNT = 150;
@@ -28,12 +28,18 @@ const FIELD_EDITS = [
 
 // The phones share this process, so each one's asynchronous context carries its clock offset.
 const clockOffset = new AsyncLocalStorage<number>();
-const getRealTime = Date.now;
-test.beforeAll(() => {
-  Date.now = () => getRealTime() + (clockOffset.getStore() ?? 0);
-});
-test.afterAll(() => {
-  Date.now = getRealTime;
+
+// A worker fixture gives this file a process of its own. After a fast clock, the process's UUIDs
+// stay a day ahead, which would reorder the records of other tests.
+const test = baseTest.extend({
+  offsetClock: [
+    async ({}, provide) => {
+      const getRealTime = Date.now;
+      Date.now = () => getRealTime() + (clockOffset.getStore() ?? 0);
+      await provide();
+    },
+    {scope: 'worker', auto: true},
+  ],
 });
 
 async function createPhone(backend, startApp, account, index) {
