@@ -15,6 +15,7 @@ export function ProgressBar({label, value, total}: ProgressBarProps): ReactEleme
     <View
       accessible
       role="progressbar"
+      tabIndex={0}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={total}

@@ -26,6 +26,7 @@ export function Skeleton({rowCount = 3}: {rowCount?: number}): ReactElement {
     <Animated.View
       accessible
       role="progressbar"
+      tabIndex={0}
       aria-label={t('loading')}
       style={[styles.list, pulse]}>
       {Array.from({length: rowCount}, (_, index) => (
