@@ -11,7 +11,7 @@ const SEQUENCE_DIGIT_COUNT = 12;
 interface StoredEntry {
   version: number;
   /** The author's address, which outlasts the user id when an account is deleted and recreated. */
-  email?: string;
+  email: string;
   mutations: Mutation[];
 }
 
